@@ -9,6 +9,6 @@ export interface Settings {
   mailFrom: string;
   /** Null turns online place search off. */
   photonUrl: string | null;
-  /** How many proxies stand in front, and so which forwarded address to believe. */
-  proxyHops: number;
+  /** Addresses or ranges of the proxies whose forwarded headers are believed. */
+  trustedProxies: string[];
 }

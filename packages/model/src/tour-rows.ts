@@ -38,6 +38,7 @@ export class RowSet implements TourRows {
   }
 
   put(row: Row): void {
+    if (this.byId.get(row.id)?.kind !== row.kind) this.delete(row.id);
     this.byId.set(row.id, row);
     this.byKind.set(row.kind, (this.byKind.get(row.kind) ?? new Map()).set(row.id, row));
     this.lists.delete(row.kind);

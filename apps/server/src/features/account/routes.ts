@@ -1,0 +1,84 @@
+import { membershipOf } from '@tto/model/access';
+import {
+  deleteAccount,
+  getAccount,
+  registerDevice,
+  saveProfile,
+  setSignInAddress,
+  type User,
+} from '@tto/model/api/account';
+import type { Parsed } from '@tto/model/api/route';
+import { and, eq, ne, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { devices, users } from '../../db/schema/accounts';
+import type { Api } from '../../http/api';
+import { clearSessionCookie, cookieToken, setSessionCookie } from '../../http/caller';
+import { refuse } from '../../refusal';
+import { proveAddress } from '../auth/email-code';
+import { eraseAccount } from './erase';
+import { findUser, lockUser, tourIdsOf } from './users';
+
+export function accountRoutes(api: Api): void {
+  const { context } = api;
+  const { sql, transaction } = context.database;
+
+  api.handle(getAccount, async ({ caller, request, reply }) => {
+    // The app asks at each start, which renews the cookie along with its sign-in.
+    const cookie = cookieToken(context, request);
+    if (cookie) setSessionCookie(context, reply, cookie);
+    return findUser(sql, caller.userId);
+  });
+
+  api.handle(saveProfile, ({ caller, body }) => changeProfile(context, caller.userId, body));
+
+  api.handle(setSignInAddress, async ({ caller, body: { email, code } }) => {
+    await proveAddress(context, email, code);
+    const other = and(eq(users.signInEmail, email), ne(users.id, caller.userId));
+    if (await sql.$count(users, other)) refuse('addressTaken', { field: 'email' });
+    await sql.update(users).set({ signInEmail: email }).where(eq(users.id, caller.userId));
+    return findUser(sql, caller.userId);
+  });
+
+  api.handle(deleteAccount, async ({ caller, reply }) => {
+    await eraseAccount(context, caller.userId);
+    clearSessionCookie(context, reply);
+    return {};
+  });
+
+  api.handle(registerDevice, ({ caller: { sessionId }, body }) =>
+    transaction(async (tx) => {
+      const replaced = or(eq(devices.sessionId, sessionId), eq(devices.token, body.token));
+      await tx.sql.delete(devices).where(replaced);
+      await tx.sql
+        .insert(devices)
+        .values({ ...body, sessionId })
+        .onConflictDoNothing();
+      return {};
+    }),
+  );
+}
+
+function changeProfile(
+  { database, tours }: Context,
+  userId: string,
+  change: Parsed<typeof saveProfile.body>,
+): Promise<User> {
+  return database.transaction(async (tx) => {
+    const before = await lockUser(tx, userId);
+    const user = { ...before, ...change };
+    await tx.sql.update(users).set(user).where(eq(users.id, userId));
+    for (const tourId of await tourIdsOf(tx.sql, userId)) {
+      const tour = await tours.lock(tx, tourId);
+      const person = tour && membershipOf(tour.draft, userId);
+      if (!person) continue;
+      // A number that an admin entered stays until its owner has given one of their own.
+      tour.draft.update(person, {
+        name: user.displayName || person.name,
+        phone: before.phone || user.phone ? user.phone : person.phone,
+        email: before.email || user.email ? user.email : person.email,
+      });
+      await tour.commit({ command: 'profile.save', actorId: person.id });
+    }
+    return user;
+  });
+}

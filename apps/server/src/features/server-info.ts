@@ -1,0 +1,31 @@
+import { serverInfo } from '@tto/model/api/account';
+import { route } from '@tto/model/api/route';
+import * as v from 'valibot';
+import type { Api } from '../http/api';
+
+const health = route({
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server and its database answer',
+  open: true,
+  reply: v.object({ ok: v.boolean() }),
+});
+
+export function serverRoutes(api: Api): void {
+  const { settings, database, mailer } = api.context;
+  const { publicUrl, host, photonUrl } = settings;
+
+  api.handle(health, async () => {
+    await database.pool.query('select 1');
+    return { ok: true };
+  });
+
+  api.handle(serverInfo, async () => ({
+    publicUrl,
+    loopbackOnly: /^(127\.|\[?::1\]?$|localhost$)/.test(
+      URL.parse(publicUrl ?? '')?.hostname ?? host,
+    ),
+    mail: mailer !== null,
+    onlineSearch: photonUrl !== null,
+  }));
+}

@@ -1,0 +1,19 @@
+import type { Transaction } from '../db/database';
+
+/** Payloads hold ids and not people's details, so that deleting an account leaves none here. */
+export interface Jobs {
+  mailJoin: { tourId: string; newcomerId: string; adminUserId: string };
+  prune: Record<string, never>;
+}
+
+/** The job is stored with its cause, or not at all. */
+export async function enqueue<Name extends keyof Jobs>(
+  tx: Transaction,
+  name: Name,
+  payload: Jobs[Name],
+): Promise<void> {
+  await tx.client.query('select graphile_worker.add_job($1, $2, max_attempts => 12)', [
+    name,
+    JSON.stringify(payload),
+  ]);
+}
