@@ -6,6 +6,7 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { accountRoutes } from '../features/account/routes';
 import { authRoutes } from '../features/auth/routes';
+import { sampleTourRoutes } from '../features/sample-tour/routes';
 import { serverRoutes } from '../features/server-info';
 import { teamRoutes } from '../features/team/routes';
 import { tourRoutes } from '../features/tours';
@@ -20,6 +21,7 @@ const features: ((api: Api) => void)[] = [
   authRoutes,
   accountRoutes,
   tourRoutes,
+  sampleTourRoutes,
   teamRoutes,
   syncRoutes,
 ];

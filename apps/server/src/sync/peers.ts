@@ -31,7 +31,7 @@ export function connectPeers(databaseUrl: string, log: Logger): Peers {
     untold.clear();
     client
       ?.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, messages])
-      .catch((error: unknown) => log.warn(error, 'Could not notify other servers'));
+      .catch((error: unknown) => closed || log.warn(error, 'Could not notify other servers'));
   }
 
   function listen(onNews: (tourId: string | null) => void): void {

@@ -21,14 +21,12 @@ export async function openPairing(
   await countTry(context, [['pairingsPerAddress', ip]]);
   const [code, secret] = [randomCode(8), randomSecret()];
   const expiresAt = new Date(context.now() + PAIRING_MS);
-  await context.database.sql
-    .insert(pairings)
-    .values({
-      secretHash: digest(secret),
-      codeHash: context.keys.keyedHash(code),
-      device,
-      expiresAt,
-    });
+  await context.database.sql.insert(pairings).values({
+    secretHash: digest(secret),
+    codeHash: context.keys.keyedHash(code),
+    device,
+    expiresAt,
+  });
   return { code, secret, expiresAt: expiresAt.toISOString() };
 }
 

@@ -1,0 +1,14 @@
+import { createSampleTour } from '@tto/model/api/tours';
+import type { Api } from '../../http/api';
+import { foundTour } from '../tours';
+import { fillSample } from './fill';
+import { SAMPLE_NAME } from './story';
+
+export function sampleTourRoutes(api: Api): void {
+  const { context } = api;
+  api.handle(createSampleTour, ({ caller, body: { id } }) =>
+    foundTour(context, caller.userId, { id, name: SAMPLE_NAME, sample: true }, (draft, me) =>
+      fillSample(draft, me, context.now()),
+    ),
+  );
+}
