@@ -1,5 +1,7 @@
 /** The expected answers are written out here on purpose, and not read from the model. */
 import { randomUUID } from 'node:crypto';
+import { previewImport } from '@tto/model/api/imports';
+import { locatePin, searchPlaces } from '@tto/model/api/places';
 import {
   deleteTour,
   getHistory,
@@ -7,6 +9,7 @@ import {
   issueLink,
   pullChanges,
 } from '@tto/model/api/tours';
+import { API_PATHS } from '@tto/model/api/route';
 import { commandNames } from '@tto/model/commands';
 import { kinds } from '@tto/model/rows';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -103,6 +106,9 @@ describe('routes', () => {
     [getHistory, adminsOnly],
     [getInviteCode, adminsOnly],
     [issueLink, adminsOnly],
+    [searchPlaces, adminsOnly],
+    [locatePin, adminsOnly],
+    [previewImport, adminsOnly],
     [deleteTour, ['notSoleMember', 'notAllowed', 'notFound', 'notFound']],
   ];
 
@@ -111,13 +117,27 @@ describe('routes', () => {
     async (_method, _path, route, expected) => {
       const { admin, member, removed, outsider } = people;
       const unjoined = (await admin.rows(tourId)).all('membership').find(({ userId }) => !userId);
-      const options = { params: { id: tourId }, body: route.body && { membershipId: unjoined.id } };
+      const options = {
+        params: { id: tourId },
+        body: route.body && { membershipId: unjoined.id, text: 'Lyon', lat: 0, lng: 0, base64: '' },
+      };
       const results = [];
       for (const { api } of [admin, member, removed, outsider])
         results.push(await outcome(api.call(route, options)));
       expect(results).toEqual(expected);
     },
   );
+
+  test('every operation on a tour is in this matrix, and under the API’s own addresses', async () => {
+    const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+    const onTour = Object.keys(paths).filter(
+      (path) => path.includes('{') && !path.includes('/commands/'),
+    );
+    expect(onTour.toSorted()).toEqual(
+      [...new Set(routes.map(([{ path }]) => path.replace(/:(\w+)/g, '{$1}')))].toSorted(),
+    );
+    expect(Object.keys(paths).filter((path) => !API_PATHS.test(path))).toEqual([]);
+  });
 
   test('the socket', async () => {
     const connect = ({ token }) =>

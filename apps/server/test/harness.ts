@@ -49,6 +49,7 @@ export class TestServer {
         publicUrl: null,
         dataDir: this.dataDir,
         databaseUrl: this.databaseUrl,
+        postgresBin: null,
         smtpUrl: null,
         mailFrom: 'tours@example.org',
         photonUrl: null,

@@ -20,7 +20,6 @@ export const problems = {
   unknownReference: [400, 'This names something that is not in the tour.'],
   twoRooms: [400, 'A person can have only one room in a stay.'],
   wrongCode: [400, 'This code is wrong or has expired.'],
-  unreadableFile: [400, 'This file cannot be read.'],
   signedOut: [401, 'Sign in first.'],
   notAllowed: [403, 'Not allowed'],
   notFound: [404, 'Not found'],

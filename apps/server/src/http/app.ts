@@ -6,11 +6,13 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { accountRoutes } from '../features/account/routes';
 import { authRoutes } from '../features/auth/routes';
+import { importRoutes } from '../features/import/routes';
+import { placeRoutes } from '../features/places/routes';
 import { sampleTourRoutes } from '../features/sample-tour/routes';
 import { serverRoutes } from '../features/server-info';
 import { teamRoutes } from '../features/team/routes';
 import { tourRoutes } from '../features/tours';
-import { Refusal, refuse } from '../refusal';
+import { Refusal } from '../refusal';
 import { syncRoutes } from '../sync/routes';
 import { Api } from './api';
 import { openApiDocument } from './openapi';
@@ -23,6 +25,8 @@ const features: ((api: Api) => void)[] = [
   tourRoutes,
   sampleTourRoutes,
   teamRoutes,
+  placeRoutes,
+  importRoutes,
   syncRoutes,
 ];
 
@@ -46,7 +50,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     }
     return reply.status(refusal.status).send(refusal.reply);
   });
-  app.setNotFoundHandler(() => refuse('notFound'));
 
   await app.register(cookie);
   await app.register(helmet, {

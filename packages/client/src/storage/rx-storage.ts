@@ -69,14 +69,14 @@ class ShelvedInstance<Doc> implements RxStorageInstance<Doc, Shelves<Doc>, objec
   }
 
   async bulkWrite(
-    writes: BulkWriteRow<Doc>[],
+    writes: BulkWriteRow<RxDocumentData<Doc>>[],
     context: string,
   ): Promise<RxStorageBulkWriteResponse<Doc>> {
     const error: RxStorageBulkWriteResponse<Doc>['error'] = [];
     for (const [name, rows] of groupBy(writes, (row) => this.shelfOf(this.idOf(row.document)))) {
       const shelf = await this.open(name);
       if (this.closed) break;
-      const result = categorizeBulkWriteRows<Doc>(
+      const result = categorizeBulkWriteRows<RxDocumentData<Doc>>(
         this,
         this.primaryPath,
         shelf.docs,

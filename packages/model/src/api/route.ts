@@ -41,3 +41,7 @@ export const COOKIE_SESSION_HEADER = 'x-cookie-session';
  * left open would file the next user's rows in the last one's cache.
  */
 export const USER_HEADER = 'x-user';
+
+/** The addresses that belong to the API. All others are the app's pages and files. */
+export const API_PATHS =
+  /^\/(auth|devices|files|health|links|me|openapi\.json|server|tours)([/?]|$)/;
