@@ -14,7 +14,8 @@ import {
   aRoom,
   aStay,
 } from '../../../packages/model/test/edits';
-import type { Person, TestServer } from './harness';
+import type { TestServer } from './harness';
+import type { Person } from './person';
 
 export async function addDocument(
   server: TestServer,

@@ -4,16 +4,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Api, ApiError } from '@tto/client/api';
-import { Puller } from '@tto/client/pull';
 import { requestCode, saveProfile, signIn } from '@tto/model/api/account';
-import { commandRoute, createTour, getInviteCode, joinTour } from '@tto/model/api/tours';
-import type { CommandInputs, CommandName } from '@tto/model/commands';
-import { membershipOf } from '@tto/model/access';
-import { RowSet } from '@tto/model/tour-rows';
 import pg from 'pg';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { startServer, type RunningServer } from '../src/server';
 import type { Settings } from '../src/settings';
+import { Person } from './person';
 
 export const START = Date.parse('2027-02-01T12:00:00Z');
 
@@ -102,54 +98,6 @@ export class TestServer {
     const members: Person[] = [];
     for (const name of names) members.push(await (await this.person(name)).join(admin, tourId));
     return { tourId, admin, members };
-  }
-}
-
-export class Person {
-  readonly api: Api;
-
-  constructor(
-    server: TestServer,
-    readonly token: string,
-    readonly userId: string,
-    readonly email = '',
-  ) {
-    this.api = server.api(token);
-  }
-
-  async createTour(name = 'Autumn Run') {
-    return (await this.api.call(createTour, { body: { id: randomUUID(), name } })).id;
-  }
-
-  async inviteCode(tourId: string) {
-    return (await this.api.call(getInviteCode, { params: { id: tourId } })).code;
-  }
-
-  async join(admin: Person, tourId: string) {
-    await this.api.call(joinTour, { body: { code: await admin.inviteCode(tourId) } });
-    return this;
-  }
-
-  run<Name extends CommandName>(
-    tourId: string,
-    name: Name,
-    body: CommandInputs[Name],
-    idempotencyKey?: string,
-  ) {
-    return this.api.call(commandRoute<CommandName>(name), {
-      params: { id: tourId },
-      body,
-      idempotencyKey,
-    });
-  }
-
-  /** All that this person may see of the tour, freshly pulled. */
-  async rows(tourId: string) {
-    return new RowSet((await new Puller(this.api, tourId).pull(undefined)).rows);
-  }
-
-  async membership(tourId: string) {
-    return membershipOf(await this.rows(tourId), this.userId)!;
   }
 }
 

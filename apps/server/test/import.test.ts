@@ -128,6 +128,12 @@ describe('what cannot be known is asked once', () => {
     expect(read('date,city,state\n2027-03-01,Portland,ME').rows[0].region).toBe('Maine');
   });
 
+  test('a town whose only namesake is in another country', () => {
+    expect(read('date,city,country\n2027-03-01,Shreveport,UK').questions).toMatchObject([
+      { known: false },
+    ]);
+  });
+
   test('a village that is not in the list keeps its name, and gets no pin from the town near it', () => {
     const sheet = 'date,city,venue\n2027-03-01,Vichy,A\n2027-03-02,Trifouillis,B';
     const [question] = read(sheet).questions;

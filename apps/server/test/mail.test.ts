@@ -2,7 +2,8 @@ import { requestCode, signIn } from '@tto/model/api/account';
 import { SMTPServer } from 'smtp-server';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { outcome, Person, useServer } from './harness';
+import { outcome, useServer } from './harness';
+import { Person } from './person';
 
 const inbox = [];
 const smtp = new SMTPServer({

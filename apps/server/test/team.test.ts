@@ -12,7 +12,8 @@ import { only } from '@tto/model/audience';
 import { DAY_MS } from '@tto/model/calendar';
 import { describe, expect, test } from 'vitest';
 import { aDate, anItem, aPerson } from '../../../packages/model/test/edits';
-import { outcome, Person, useServer } from './harness';
+import { outcome, useServer } from './harness';
+import { Person } from './person';
 
 const server = useServer();
 

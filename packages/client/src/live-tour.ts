@@ -16,6 +16,8 @@ export interface TourStatus {
   phase: 'opening' | 'missing' | 'ready' | 'gone';
   /** When the device was last known to be level with the server. */
   syncedAt: number | null;
+  /** Changes whenever the rows may have. */
+  checkpoint?: string;
 }
 
 /** This device's copy of one tour. Only the server's rows enter it, never a form's. */
@@ -159,7 +161,11 @@ export class LiveTour extends Observable<TourStatus> {
     for (const id of gone) this.rows.delete(id);
     for (const row of rows) this.rows.put(row);
     this.mark = mark ?? this.mark;
-    this.set({ phase: this.mark ? 'ready' : 'missing', syncedAt: this.mark?.syncedAt ?? null });
+    this.set({
+      phase: this.mark ? 'ready' : 'missing',
+      syncedAt: this.mark?.syncedAt ?? null,
+      checkpoint: JSON.stringify(this.mark?.checkpoint),
+    });
   }
 
   private async forget(): Promise<void> {

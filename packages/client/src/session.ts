@@ -35,6 +35,8 @@ export class Session extends Observable<SessionState> {
     known: Omit<SessionState, 'stored'>,
   ) {
     super({ ...known, stored: true });
+    // Whichever call found the server out of reach, something must find out when it is back.
+    api.subscribe(() => api.state.reach !== 'online' && !this.closed && this.backoff.failed());
   }
 
   static async open(

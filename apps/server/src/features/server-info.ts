@@ -12,8 +12,8 @@ const health = route({
 });
 
 export function serverRoutes(api: Api): void {
-  const { settings, database, mailer } = api.context;
-  const { publicUrl, host, photonUrl } = settings;
+  const { settings, database } = api.context;
+  const { publicUrl, photonUrl } = settings;
 
   api.handle(health, async () => {
     await database.pool.query('select 1');
@@ -22,10 +22,6 @@ export function serverRoutes(api: Api): void {
 
   api.handle(serverInfo, async () => ({
     publicUrl,
-    loopbackOnly: /^(127\.|\[?::1\]?$|localhost$)/.test(
-      URL.parse(publicUrl ?? '')?.hostname ?? host,
-    ),
-    mail: mailer !== null,
     onlineSearch: photonUrl !== null,
   }));
 }

@@ -36,9 +36,6 @@ export const serverInfo = route({
   reply: v.object({
     /** The address for links and QR codes; null when only the client's own is known. */
     publicUrl: v.nullable(v.string()),
-    /** Only the server's own computer can reach it. */
-    loopbackOnly: v.boolean(),
-    mail: v.boolean(),
     onlineSearch: v.boolean(),
   }),
 });

@@ -26,10 +26,13 @@ export class Gazetteer implements Atlas {
 
   townsNamed(name: string, within: string[]): Entry[] {
     const towns = this.readings(name, (key) => this.under(`${key}\t`));
-    // A region that fits none of them, such as a French département, is one that we do not know.
+    // A name that fits none of them may be a region that we do not know, such as a département.
+    // A code or a country that fits none means that the town is not among them.
     return within.map(fold).reduce((left, written) => {
       const inside = left.filter((town) => liesIn(town, written));
-      return inside.length > 0 || this.isCountry(written) ? inside : left;
+      return inside.length > 0 || /^[a-z]{2,3}$/.test(written) || this.isCountry(written)
+        ? inside
+        : left;
     }, towns);
   }
 
@@ -59,9 +62,8 @@ export class Gazetteer implements Atlas {
     this.countries ??= [...new Set(this.airports.map((airport) => airport[2]))].filter((code) =>
       /^[A-Z]{2}$/.test(code),
     );
-    return (
-      written.length > 2 &&
-      this.countries.some((country) => liesIn({ country, regionCode: '', region: '' }, written))
+    return this.countries.some((country) =>
+      liesIn({ country, regionCode: '', region: '' }, written),
     );
   }
 

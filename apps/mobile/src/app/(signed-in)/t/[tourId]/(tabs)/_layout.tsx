@@ -1,0 +1,1 @@
+export { TourTabs as default } from '@/features/tour/tour-navigation';

@@ -1,0 +1,1 @@
+export { DatesLayout as default } from '@/features/dates/dates-layout';

@@ -1,0 +1,1 @@
+export { DatesHome as default } from '@/features/dates/dates-home';

@@ -1,0 +1,1 @@
+export { TourLayout as default } from '@/features/tour/tour-layout';

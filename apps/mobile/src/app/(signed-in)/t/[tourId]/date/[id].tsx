@@ -1,0 +1,1 @@
+export { DateEditor as default } from '@/features/dates/date-editor';

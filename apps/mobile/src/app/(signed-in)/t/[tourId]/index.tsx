@@ -1,0 +1,1 @@
+export { TourHome as default } from '@/features/tour/tour-home';

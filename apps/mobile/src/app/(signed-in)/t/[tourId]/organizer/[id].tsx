@@ -1,0 +1,1 @@
+export { OrganizerEditor as default } from '@/features/contacts/organizer-editor';

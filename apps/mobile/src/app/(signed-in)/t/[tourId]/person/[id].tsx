@@ -1,0 +1,1 @@
+export { PersonEditor as default } from '@/features/team/person-editor';

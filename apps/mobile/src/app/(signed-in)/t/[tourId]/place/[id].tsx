@@ -1,0 +1,1 @@
+export { PlaceEditor as default } from '@/features/places/place-editor';

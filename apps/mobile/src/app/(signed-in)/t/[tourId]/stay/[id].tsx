@@ -1,0 +1,1 @@
+export { StayEditor as default } from '@/features/lodging/stay-editor';

@@ -1,0 +1,61 @@
+import type { Journal } from '@tto/client/storage/journal';
+import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+
+interface Schema extends DBSchema {
+  journal: { key: [name: string, position: number]; value: string };
+}
+
+const entriesOf = (name: string): IDBKeyRange => IDBKeyRange.bound([name, 0], [name, Infinity]);
+
+export function indexedDbJournal(): Journal {
+  let database: Promise<IDBPDatabase<Schema>> | undefined;
+
+  function open(): Promise<IDBPDatabase<Schema>> {
+    return (database ??= openDB<Schema>('touring-team-organiser', 1, {
+      upgrade: (created) => void created.createObjectStore('journal'),
+      // Safari drops the connection of a tab that slept.
+      terminated: () => (database = undefined),
+    }));
+  }
+
+  async function within<Mode extends IDBTransactionMode, Result>(
+    name: string,
+    mode: Mode,
+    work: (
+      store: IDBPObjectStore<Schema, ['journal'], 'journal', Mode>,
+      last: number,
+    ) => Promise<Result>,
+  ): Promise<Result> {
+    const { store, done } = (await open()).transaction('journal', mode);
+    const last = await store.openKeyCursor(entriesOf(name), 'prev');
+    const [result] = await Promise.all([work(store, last?.key[1] ?? 0), done]);
+    return result;
+  }
+
+  return {
+    read: (name) =>
+      within(name, 'readonly', async (store, position) => ({
+        position,
+        entries: await store.getAll(entriesOf(name)),
+      })),
+
+    append: (name, entry, after) =>
+      within(name, 'readwrite', async (store, last) => {
+        if (last === after) await store.add(entry, [name, last + 1]);
+        return last === after;
+      }),
+
+    replace: (name, entry) =>
+      within(name, 'readwrite', async (store, last) => {
+        await store.delete(entriesOf(name));
+        await store.add(entry, [name, last + 1]);
+        return last + 1;
+      }),
+
+    remove: async (name) => (await open()).delete('journal', entriesOf(name)),
+
+    names: async () => [
+      ...new Set((await (await open()).getAllKeys('journal')).map(([name]) => name)),
+    ],
+  };
+}

@@ -1,0 +1,112 @@
+/** Each person has a browser of their own, and an API client for setting a scene. */
+import { randomUUID } from 'node:crypto';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { Api } from '@tto/client/api';
+import { requestCode, saveProfile, signIn } from '@tto/model/api/account';
+import { addDays } from '@tto/model/calendar';
+import { showDayAt } from '@tto/model/time';
+import { Person } from '../../apps/server/test/person';
+import { startPhoton } from '../../apps/server/test/photon-stand-in';
+import { aDate, aPlace } from '../../packages/model/test/edits';
+import { startTto, type Tto } from './server';
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+export const LAPTOP = { viewport: { width: 1440, height: 900 }, hasTouch: false };
+
+/** Far from the tours, so that a time shown in the device's zone would be wrong. */
+const DEFAULTS = {
+  ...PHONE,
+  locale: 'en-GB',
+  timezoneId: 'America/Chicago',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+export type User = Person & { page: Page };
+
+export const inDays = (days: number) => addDays(showDayAt(Date.now(), 'Europe/Paris'), days);
+
+export const test = base.extend<
+  {
+    newPage(options?: BrowserContextOptions): Promise<Page>;
+    user(name: string, options?: BrowserContextOptions): Promise<User>;
+  },
+  { tto: Tto; photon: Awaited<ReturnType<typeof startPhoton>> }
+>({
+  photon: [
+    async ({}, use) => {
+      const photon = await startPhoton();
+      await use(photon);
+      photon.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  tto: [
+    async ({ photon }, use) => {
+      const tto = await startTto({ PHOTON_URL: photon.url });
+      await use(tto);
+      await tto.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async newPage({ browser, tto }, use) {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+    await use(async (options) => {
+      const context = await browser.newContext({ ...DEFAULTS, baseURL: tto.url, ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => errors.push(error.error().stack ?? ''));
+      return context.newPage();
+    });
+    for (const context of contexts) await context.close();
+    expect(errors).toEqual([]);
+  },
+
+  async user({ newPage, tto }, use) {
+    await use(async (displayName, options) => {
+      const email = `${displayName.split(' ')[0]!.toLowerCase()}.${randomUUID().slice(0, 6)}@example.org`;
+      const api = (token: string | null = null) =>
+        new Api({ serverUrl: tto.url, token, userId: null, usesCookie: false });
+      const proof = async () => ({
+        provider: 'email' as const,
+        email,
+        code: await tto.codeFor(email, () => api().call(requestCode, { body: { email } })),
+      });
+      const { token, user } = await api().call(signIn, { body: await proof() });
+      const person = new Person({ api }, token!, user.id, email);
+      await person.api.call(saveProfile, { body: { displayName } });
+      const page = await newPage(options);
+      await page.request.post('/auth/session', {
+        data: await proof(),
+        headers: { 'x-cookie-session': '1' },
+      });
+      return Object.assign(person, { page });
+    });
+  },
+});
+
+/** A tour that plays Lyon today and Geneva tomorrow. */
+export async function tourOf(admin: Person, ...members: Person[]) {
+  const tourId = await admin.createTour();
+  for (const member of members) await member.join(admin, tourId);
+  const venue = aPlace();
+  const lyon = aDate({ date: inDays(0), venueId: venue.id });
+  const geneva = aDate({
+    date: inDays(1),
+    city: 'Geneva',
+    country: 'CH',
+    timeZone: 'Europe/Zurich',
+  });
+  await admin.run(tourId, 'date.import', { places: [venue], dates: [lyon, geneva], items: [] });
+  const at = (page: string) => `/t/${tourId}/${page}`;
+  return { tourId, venue, lyon, geneva, at, day: at(`dates/${lyon.id}`) };
+}
+
+export { expect };
