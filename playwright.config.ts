@@ -7,10 +7,10 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: Number(process.env.PATIENCE_MS ?? 20_000) },
   reporter: 'list',
   use: {
-    actionTimeout: 20_000,
+    actionTimeout: Number(process.env.PATIENCE_MS ?? 20_000),
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },

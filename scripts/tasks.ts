@@ -26,8 +26,9 @@ async function unit(args: string[]): Promise<void> {
   runNode('node_modules/vitest/vitest.mjs', ['run', ...args]);
 }
 
-function native(args: string[]): void {
+async function native(args: string[]): Promise<void> {
   ensureSqlite();
+  await build(['gazetteer', 'server']);
   runNode('node_modules/jest/bin/jest.js', args, { cwd: APP });
 }
 
@@ -38,11 +39,12 @@ const tasks: Record<string, (args: string[]) => unknown> = {
   unit,
   native,
   e2e,
+  package: () => runNode(TSX, ['scripts/test-package.ts']),
 
   async test() {
     ensureChromium();
     await unit([]);
-    native([]);
+    await native([]);
     await e2e([]);
   },
 

@@ -1,5 +1,4 @@
 /** Each person has a browser of their own, and an API client for setting a scene. */
-import { randomUUID } from 'node:crypto';
 import {
   test as base,
   expect,
@@ -7,11 +6,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { Api } from '@tto/client/api';
-import { requestCode, saveProfile, signIn } from '@tto/model/api/account';
 import { addDays } from '@tto/model/calendar';
 import { showDayAt } from '@tto/model/time';
-import { Person } from '../../apps/server/test/person';
+import type { Person } from '../../apps/server/test/person';
 import { startPhoton } from '../../apps/server/test/photon-stand-in';
 import { aDate, aPlace } from '../../packages/model/test/edits';
 import { startTto, type Tto } from './server';
@@ -71,20 +68,10 @@ export const test = base.extend<
 
   async user({ newPage, tto }, use) {
     await use(async (displayName, options) => {
-      const email = `${displayName.split(' ')[0]!.toLowerCase()}.${randomUUID().slice(0, 6)}@example.org`;
-      const api = (token: string | null = null) =>
-        new Api({ serverUrl: tto.url, token, userId: null, usesCookie: false });
-      const proof = async () => ({
-        provider: 'email' as const,
-        email,
-        code: await tto.codeFor(email, () => api().call(requestCode, { body: { email } })),
-      });
-      const { token, user } = await api().call(signIn, { body: await proof() });
-      const person = new Person({ api }, token!, user.id, email);
-      await person.api.call(saveProfile, { body: { displayName } });
+      const person = await tto.person(displayName);
       const page = await newPage(options);
       await page.request.post('/auth/session', {
-        data: await proof(),
+        data: await tto.proofFor(person.email),
         headers: { 'x-cookie-session': '1' },
       });
       return Object.assign(person, { page });

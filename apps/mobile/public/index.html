@@ -29,7 +29,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid light-dark(#8a5200, #ffb224);
         outline-offset: -2px;
       }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tto/model/time';
 import { useSyncExternalStore } from 'react';
 import { onWake } from '@/platform/wake';
 
-const thisMinute = (): number => Date.now() - (Date.now() % MINUTE_MS);
+const thisMinute = (): number => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
 function subscribe(listener: () => void): () => void {
   const timer = setInterval(listener, 5000);

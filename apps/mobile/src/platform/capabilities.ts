@@ -28,8 +28,11 @@ export interface PickedFile {
 /** Null on cancel. A browser may never report a cancel, so nothing should wait on this. */
 export type PickFile = () => Promise<PickedFile | null>;
 
-/** Asks before the page is closed. Returns the function that stops asking. */
-export type GuardUnload = () => () => void;
+/**
+ * Has the browser ask before the page is closed, and turns its Back button into a call to `onBack`.
+ * Returns the function that stops both.
+ */
+export type GuardPage = (onBack: () => void) => () => void;
 
 export type SetPageTitle = (title: string) => void;
 

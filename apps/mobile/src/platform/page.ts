@@ -1,6 +1,6 @@
 /** A phone has no page to name or to close. */
-import type { GuardUnload, SetPageTitle } from './capabilities';
+import type { GuardPage, SetPageTitle } from './capabilities';
 
-export const guardUnload: GuardUnload = () => () => undefined;
+export const guardPage: GuardPage = () => () => undefined;
 
 export const setPageTitle: SetPageTitle = () => undefined;

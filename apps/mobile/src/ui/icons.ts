@@ -47,3 +47,4 @@ export { default as UserRoundIcon } from 'lucide-react-native/icons/user-round';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as XIcon } from 'lucide-react-native/icons/x';
+export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';

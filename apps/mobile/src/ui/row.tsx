@@ -61,7 +61,7 @@ export function Row({
           <Tappable
             {...tap}
             style={styles.main}
-            activeColor={highlighted || actions ? undefined : colors.raised}
+            activeColor={highlighted || actions || children ? undefined : colors.raised}
           >
             {content}
           </Tappable>

@@ -16,12 +16,14 @@ export function goBack(fallback: string): void {
   else router.replace(fallback);
 }
 
+const LONG_TITLE = 18;
+
 export interface ScreenProps {
   title: string;
   struck?: boolean;
   subtitle?: string;
   /** The line above the title, with its back arrow. */
-  back?: { label: string; onPress(): void; actions?: ReactNode };
+  back?: { label: string; note?: string; onPress(): void; actions?: ReactNode };
   actions?: ReactNode;
   /** Stays in sight above the keyboard. */
   footer?: ReactNode;
@@ -50,7 +52,13 @@ export function Screen({
   const header = (
     <Line wrap style={!back && styles.top}>
       <Column gap={0} style={styles.titles}>
-        <Text role="heading" aria-level={1} variant="title" struck={struck}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="title"
+          struck={struck}
+          style={title.length > LONG_TITLE && styles.longTitle}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -77,11 +85,14 @@ export function Screen({
             variant="plain"
             onPress={back.onPress}
           />
-          <Column grow>
-            <Text variant="small" tone="muted" numberOfLines={2}>
+          <Line grow gap={0}>
+            <Text variant="small" tone="muted" numberOfLines={1}>
               {back.label}
             </Text>
-          </Column>
+            {back.note ? (
+              <Text variant="small" tone="muted" style={styles.note}>{`\u00a0· ${back.note}`}</Text>
+            ) : null}
+          </Line>
           {back.actions}
         </Line>
       )}
@@ -120,6 +131,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: 16 },
   narrow: { maxWidth: 460 },
   back: { paddingLeft: 4, paddingRight: 8, paddingTop: 4 },
+  note: { flexShrink: 0, maxWidth: '75%' },
+  longTitle: { fontSize: 22, lineHeight: 28 },
   top: { paddingTop: 20 },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   actions: { maxWidth: '100%' },

@@ -79,7 +79,8 @@ export function Day({ showDate }: { showDate: TourRow<'showDate'> }): ReactNode 
           wide
             ? undefined
             : {
-                label: joinParts(tour.name, synced),
+                label: tour.name,
+                note: synced,
                 onPress: () => router.dismissTo(to('dates')),
                 actions: edit,
               }

@@ -21,13 +21,14 @@ export function DateInput({
   near: string;
 }): ReactNode {
   const [picking, setPicking] = useState(false);
+  const example = formatDayAndMonth(near);
   const chosen = isCalendarDate(field.value) ? field.value : null;
   return (
     <>
       <TypedInput
         field={field}
         label={label}
-        placeholder={formatDayAndMonth(near)}
+        placeholder={t`e.g. ${example}`}
         parse={(text) => parseDate(text, dateOrder, near) ?? text.trim()}
         format={(value) => (isCalendarDate(value) ? formatFullDay(value) : value ? null : '')}
         trailing={

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useReach } from '@/data/account';
-import { guardUnload } from '@/platform/page';
+import { guardPage } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
 import { TrashIcon } from '@/ui/icons';
 import { Column } from '@/ui/layout';
@@ -67,7 +67,11 @@ export function EditorScreen({
     next();
   };
 
-  useEffect(() => (editor.dirty ? guardUnload() : undefined), [editor.dirty]);
+  const guarded = useIsFocused() && editor.dirty;
+  useEffect(
+    () => (guarded ? guardPage(() => goBack(parent.href)) : undefined),
+    [guarded, parent.href],
+  );
   usePreventRemove(editor.dirty, async ({ data }) => {
     const question = {
       title: t`Discard your changes?`,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { wallTime } from '@tto/model/fields';
 import { parseTime } from '@tto/model/typed-time';
 import type { ReactNode } from 'react';
@@ -22,10 +23,11 @@ export function TimeInput({
   hint?: string;
   example: string;
 }): ReactNode {
+  const time = formatTime(example);
   return (
     <TypedInput
       {...props}
-      placeholder={formatTime(example)}
+      placeholder={t`e.g. ${time}`}
       // A 12-hour clock needs the letters of "pm".
       keyboardType={twelveHours ? DIGITS_FIRST : 'numeric'}
       parse={(text) => parseTime(text) ?? (text.trim() || null)}

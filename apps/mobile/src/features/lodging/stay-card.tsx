@@ -77,24 +77,25 @@ export function StayCard({ stay, dayZone }: { stay: Stay; dayZone: string }): Re
         </Line>
         <PlaceDetails place={place} />
       </Column>
-      {rooms.some((other) => other !== room) && (
-        <Column style={{ paddingHorizontal: 14 }}>
-          <Fold label={t`Rooming list`}>
-            <Column gap={8} style={{ paddingBottom: 12 }}>
-              {rooms.map(({ id, roomNumber: number, roomType, occupants }) => (
-                <Line key={id} top gap={12}>
-                  <Text variant="label" figures style={{ minWidth: 44 }}>
-                    {number || '–'}
-                  </Text>
-                  <Text variant="small">
-                    {joinParts(peopleText(rows, occupants) || t`Nobody yet`, roomType)}
-                  </Text>
-                </Line>
-              ))}
-            </Column>
-          </Fold>
-        </Column>
-      )}
+      {(stay.night <= stay.nights || stay.nights === 0) &&
+        rooms.some((other) => other !== room) && (
+          <Column style={{ paddingHorizontal: 14 }}>
+            <Fold label={t`Rooming list`}>
+              <Column gap={8} style={{ paddingBottom: 12 }}>
+                {rooms.map(({ id, roomNumber: number, roomType, occupants }) => (
+                  <Line key={id} top gap={12}>
+                    <Text variant="label" figures style={{ minWidth: 44 }}>
+                      {number || '–'}
+                    </Text>
+                    <Text variant="small">
+                      {joinParts(peopleText(rows, occupants) || t`Nobody yet`, roomType)}
+                    </Text>
+                  </Line>
+                ))}
+              </Column>
+            </Fold>
+          </Column>
+        )}
     </Card>
   );
 }

@@ -70,7 +70,7 @@ function StayForm({ id }: { id: string }): ReactNode {
     <EditorScreen
       editor={editor}
       title={saved ? t`Edit lodging` : t`Add lodging`}
-      subtitle={t`It shows on each day from check-in to check-out.`}
+      subtitle={t`It shows on each day of the stay.`}
       parent={{ label: t`Back`, href: to('dates') }}
       remove={
         saved && {

@@ -6,10 +6,10 @@ import { useObserved, useReach, useSession } from '@/data/account';
 import { useTour } from '@/data/tour';
 import { useFetched } from '@/data/use-fetched';
 import { useCommand } from '@/data/use-task';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card, Padded } from '@/ui/card';
 import { copy } from '@/ui/copyable-text';
-import { CopyIcon, QrCodeIcon } from '@/ui/icons';
+import { CopyIcon, QrCodeIcon, RefreshCwIcon } from '@/ui/icons';
 import { Column, Line } from '@/ui/layout';
 import { confirm } from '@/ui/messages';
 import { Sheet } from '@/ui/sheet';
@@ -60,7 +60,12 @@ export function InviteCard(): ReactNode {
               disabled={!code}
               onPress={() => code && copy(joinLink(url, code))}
             />
-            <Button label={t`New code`} variant="quiet" disabled={!code} onPress={replace} />
+            <IconButton
+              label={t`New code`}
+              icon={RefreshCwIcon}
+              disabled={!code}
+              onPress={replace}
+            />
           </Line>
         </Padded>
       </Card>

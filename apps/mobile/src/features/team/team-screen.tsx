@@ -46,7 +46,7 @@ export function TeamScreen(): ReactNode {
                 title={name}
                 subtitle={joinParts(id === me.id && t`You`, jobTitle, !userId && t`Has not joined`)}
                 trailing={
-                  <Badge label={roleName(role)} tone={role === 'admin' ? 'accent' : 'muted'} />
+                  role === 'admin' ? <Badge label={roleName(role)} tone="accent" /> : undefined
                 }
               />
             ))}

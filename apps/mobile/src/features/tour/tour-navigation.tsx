@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTour } from '@/data/tour';
@@ -14,9 +14,14 @@ import { usePages, type Page } from './pages';
 function useDestinations(pages: Page[]): Destination[] {
   const { to } = useTour();
   const pathname = usePathname();
+  // From an editor, a link closes it (which asks about unsaved typing) and opens nothing above it.
+  const go = useSegments().some((segment) => segment === '(tabs)')
+    ? router.navigate
+    : router.dismissTo;
   return pages.map(({ path, ...page }) => ({
     ...page,
     href: to(path),
+    onPress: () => go(to(path)),
     current: pathname.startsWith(to(path)),
   }));
 }

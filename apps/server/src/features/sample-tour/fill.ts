@@ -48,7 +48,7 @@ function addTeam(draft: Draft, me: Me): Record<Party, Audience> {
       joinedAt: null,
       role: 'member',
       phone: fictionalPhone(n),
-      email: `${jobTitle.toLowerCase().replaceAll(' ', '.')}@example.org`,
+      email: `${jobTitle.toLowerCase()}@example.org`,
       groupIds: parties[party].groups,
     });
   }
@@ -85,7 +85,7 @@ function addStay(
     draft.add('roomAssignment', randomUUID(), {
       lodgingId,
       roomType,
-      roomNumber: `${214 + n}`,
+      roomNumber: `${100 * nights + 14 + n}`,
       occupants,
     });
   }

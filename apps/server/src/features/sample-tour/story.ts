@@ -4,7 +4,7 @@
  */
 import type { DateStatus } from '@tto/model/entities/show-date';
 
-export const SAMPLE_NAME = 'The Paper Lanterns (sample)';
+export const SAMPLE_NAME = 'Sample Tour';
 
 export const cities = {
   Lille: { country: 'FR', timeZone: 'Europe/Paris', lat: 50.63, lng: 3.06 },
@@ -29,7 +29,7 @@ export const people: { name: string; jobTitle: string; party: Party }[] = [
   { name: 'Maya Example', jobTitle: 'Vocals', party: 'band' },
   { name: 'Theo Sample', jobTitle: 'Guitar', party: 'band' },
   { name: 'Inès Fictive', jobTitle: 'Drums', party: 'band' },
-  { name: 'Jonas Muster', jobTitle: 'Front of house', party: 'crew' },
+  { name: 'Jonas Muster', jobTitle: 'Sound', party: 'crew' },
   { name: 'Pia Esempio', jobTitle: 'Lighting', party: 'crew' },
   { name: 'Sam Makebelieve', jobTitle: 'Driver', party: 'crew' },
 ];
