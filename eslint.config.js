@@ -23,7 +23,13 @@ function layer(folder, allowed, alsoBanned = []) {
 const notInHermes = (object, property) => ({ object, property, message: 'Hermes lacks this.' });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/.cache', 'apps/mobile/{ios,android}', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.cache',
+    'apps/mobile/{ios,android,public/static}',
+    'test-results',
+  ]),
   { files: ['apps/mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
   typescript.configs.strict,
   {

@@ -1,8 +1,9 @@
 /** The specification's acceptance checks, each under its number. */
-import { saveProfile } from '@tto/model/api/account';
+import { registerDevice, saveProfile } from '@tto/model/api/account';
 import { anItem, aPlace, aRoom, aStay } from '../packages/model/test/edits';
 import {
   button,
+  chooseFile,
   choosePlace,
   clipboard,
   dialog,
@@ -16,6 +17,8 @@ import {
   tab,
   text,
 } from './support/actions';
+import { expectDrawn, pdfOf } from './support/pdf';
+import { allowPushes, deliverAndTap } from './support/web-push';
 import { expect, inDays, test, tourOf } from './support/people';
 
 test('1. a new user creates a tour, and is its admin', async ({ newPage, tto }) => {
@@ -62,7 +65,9 @@ test('2. a second user joins with the code, as a member', async ({ user }) => {
   await expect(link(admin.page, 'Ana Alto')).toContainText('Member');
 });
 
-test('3. a date with a venue from search reaches the member’s list by itself', async ({ user }) => {
+test('3. a date with a venue from search gets a pin, and reaches the member’s list by itself', async ({
+  user,
+}) => {
   const [admin, ana] = [await user('Max Manager'), await user('Ana Alto')];
   const tourId = await admin.createTour();
   await ana.join(admin, tourId);
@@ -80,6 +85,11 @@ test('3. a date with a venue from search reaches the member’s list by itself',
   await save(page);
 
   await expect(link(ana.page, 'Lyon')).toContainText('La Soierie', { timeout: 5000 });
+  await tab(ana.page, 'Map').click();
+  await button(ana.page.getByRole('group', { name: 'Map of the tour' }), /^La Soierie/).click();
+  await expect(button(ana.page, 'Navigate to La Soierie')).toBeVisible();
+  await link(ana.page, 'Open day').click();
+  await expect(heading(ana.page, 'Lyon')).toBeVisible();
 });
 
 test('4. an item for one member is shown to another only under "Show all"', async ({ user }) => {
@@ -163,7 +173,59 @@ test('8. Navigate opens the maps app at the venue', async ({ user }) => {
   expect(opened).toMatch(/^https:\/\/(www\.google\.com|maps\.apple\.com)\/.*=48\.8702,2\.3283/);
 });
 
-test('11. offline, a synced day still shows after a reload, and Save is blocked', async ({
+test('9. a member requests two places, and sees the approval with its reply', async ({ user }) => {
+  const [admin, ana] = [await user('Max Manager'), await user('Ana Alto')];
+  const { day, at } = await tourOf(admin, ana);
+  await admin.page.goto(at('invitations'));
+  await ana.page.goto(day);
+  await link(ana.page, 'Request guest places').click();
+  await field(ana.page, 'Guest name').fill('Rosa and Lee');
+  await ana.page.getByRole('radio', { name: '2', exact: true }).click();
+  await button(ana.page, 'Send request').click();
+  await expect(text(ana.page, 'Pending')).toBeVisible();
+
+  await expect(text(admin.page, '2 places · asked by Ana Alto')).toBeVisible();
+  await button(admin.page, 'Answer: Rosa and Lee').click();
+  await field(admin.page, 'Reply (optional)').fill('At the box office');
+  await button(admin.page, 'Approve').click();
+  await expect(text(ana.page, /^Approved$/)).toBeVisible();
+  await expect(text(ana.page, 'Reply: At the box office')).toBeVisible();
+  await expect(button(ana.page, 'Cancel request')).toHaveCount(0);
+});
+
+test('10. a 3 MB PDF is uploaded, opened and shared, and a 30 MB file is rejected', async ({
+  user,
+}) => {
+  const [admin, ana] = [await user('Max Manager'), await user('Ana Alto')];
+  const { at } = await tourOf(admin, ana);
+  const pdf = await pdfOf(['Stage plot', 'Input list'], 3_000_000);
+  const { page } = admin;
+  await page.goto(at('documents'));
+  await link(page, 'Upload').click();
+  await chooseFile(page, 'Choose a file', 'Film.pdf', Buffer.alloc(30_000_000), 'application/pdf');
+  await expect(page.getByRole('alert')).toContainText('the limit is 25 MB');
+  await chooseFile(page, 'Choose a file', 'Rider.pdf', pdf, 'application/pdf');
+  await page.route('**/files/**', (route) => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Try again');
+  await save(page);
+
+  // The share sheet is the device's, and a desktop Chromium has none.
+  await ana.page.addInitScript(() => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ files: [{ name, size }] }) => void (window.shared = { name, size });
+  });
+  await ana.page.goto(at('documents'));
+  await link(ana.page, 'Rider').click();
+  await expect(text(ana.page, '2 pages')).toBeVisible();
+  await expectDrawn(ana.page, 'Stage plot');
+  await button(ana.page, 'Share').click();
+  await expect
+    .poll(() => ana.page.evaluate(() => window.shared))
+    .toEqual({ name: 'Rider.pdf', size: pdf.length });
+});
+
+test('11. offline, a synced day and an opened document still show, and Save is blocked', async ({
   user,
 }) => {
   const [admin, ana] = [await user('Max Manager'), await user('Ana Alto')];
@@ -180,6 +242,10 @@ test('11. offline, a synced day still shows after a reload, and Save is blocked'
     item: anItem(geneva.id, { title: 'Lobby call', start: '09:00' }),
   });
 
+  const rider = await admin.addDocument(tourId, { title: 'Rider' }, await pdfOf(['Stage plot']));
+  await ana.page.goto(at(`view/${rider.id}`));
+  await expectDrawn(ana.page, 'Stage plot');
+
   for (const { page } of [admin, ana]) {
     await page.goto('/');
     await expect(text(page, 'Room 214').or(text(page, 'Rooming list'))).toBeVisible();
@@ -195,6 +261,9 @@ test('11. offline, a synced day still shows after a reload, and Save is blocked'
   await expect(text(ana.page, 'Room 214')).toBeVisible();
   await expect(text(ana.page, "You're offline")).toBeVisible();
   await expect(text(ana.page, 'Last synced').last()).toBeVisible();
+  await tab(ana.page, 'Documents').click();
+  await link(ana.page, /Rider.*Saved offline/).click();
+  await expectDrawn(ana.page, 'Stage plot');
 
   const { page } = admin;
   await page.goto(at(`item/new?date=${lyon.id}`));
@@ -204,4 +273,43 @@ test('11. offline, a synced day still shows after a reload, and Save is blocked'
   await page.context().setOffline(false);
   await save(page);
   await expect(text(page, 'Typed in a tunnel')).toBeVisible();
+});
+
+test('12. a notice to all is pushed to each member, and is unread in their inbox', async ({
+  user,
+  pushServices,
+}) => {
+  const [admin, ana, ben] = [
+    await user('Max Manager'),
+    await user('Ana Alto'),
+    await user('Ben Bass'),
+  ];
+  const { at, day } = await tourOf(admin, ana, ben);
+  const phone = `ExponentPushToken[${ben.userId}]`;
+  await ben.api.call(registerDevice, { body: { token: phone } });
+  const browser = pushServices.subscription();
+  await allowPushes(ana.page, browser);
+  const registered = ana.page.waitForResponse('**/devices');
+  await ana.page.goto(day);
+  await registered;
+
+  const { page } = admin;
+  await page.goto(at('notifications'));
+  await link(page, 'New notice').click();
+  await field(page, 'Title').fill('Bus leaves at nine');
+  await field(page, 'Message').fill('The door code is 4711.');
+  await button(page, 'Send').click();
+  await expect(text(page, 'Read by 0 of 2')).toBeVisible();
+
+  const pushed = { title: 'Autumn Run', body: 'Bus leaves at nine' };
+  await expect.poll(() => pushServices.pushesTo(phone)).toMatchObject([pushed]);
+  await expect.poll(() => pushServices.pushesTo(browser.endpoint)).toMatchObject([pushed]);
+  for (const member of [ben, ana]) {
+    await member.page.goto(at('notifications'));
+    await expect(link(member.page, 'Bus leaves at nine')).toContainText('Unread');
+  }
+
+  expect(await deliverAndTap(ana.page, pushServices.pushesTo(browser.endpoint)[0])).toEqual(pushed);
+  await expect(text(ana.page, 'The door code is 4711.')).toBeVisible();
+  await expect(text(page, 'Read by 1 of 2')).toBeVisible();
 });

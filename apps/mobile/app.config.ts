@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -41,8 +42,11 @@ const config: ExpoConfig = {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
     ].map((name) => `android.permission.${name}`),
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   web: { output: 'single', name: 'Touring Team Organiser' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true } }],
@@ -55,6 +59,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: AMBER, defaultChannel: 'default' }],
+    '@maplibre/maplibre-react-native',
     './android-manifest-plugin.js',
   ],
 };

@@ -10,6 +10,8 @@ import { addDays } from '@tto/model/calendar';
 import { showDayAt } from '@tto/model/time';
 import type { Person } from '../../apps/server/test/person';
 import { startPhoton } from '../../apps/server/test/photon-stand-in';
+import { startPushServices } from '../../apps/server/test/push-stand-in';
+import { startTiles } from './tiles';
 import { aDate, aPlace } from '../../packages/model/test/edits';
 import { startTto, type Tto } from './server';
 
@@ -28,25 +30,40 @@ export type User = Person & { page: Page };
 
 export const inDays = (days: number) => addDays(showDayAt(Date.now(), 'Europe/Paris'), days);
 
+/** A service that is out of reach, on loopback for as long as a worker runs. */
+const standIn = (start) => [
+  async ({}, use) => {
+    const service = await start();
+    await use(service);
+    service.close();
+  },
+  { scope: 'worker' },
+];
+
 export const test = base.extend<
   {
     newPage(options?: BrowserContextOptions): Promise<Page>;
     user(name: string, options?: BrowserContextOptions): Promise<User>;
   },
-  { tto: Tto; photon: Awaited<ReturnType<typeof startPhoton>> }
+  {
+    tto: Tto;
+    pushServices: Awaited<ReturnType<typeof startPushServices>>;
+    tiles: Awaited<ReturnType<typeof startTiles>>;
+    photon: Awaited<ReturnType<typeof startPhoton>>;
+  }
 >({
-  photon: [
-    async ({}, use) => {
-      const photon = await startPhoton();
-      await use(photon);
-      photon.close();
-    },
-    { scope: 'worker' },
-  ],
+  photon: standIn(startPhoton),
+  pushServices: standIn(startPushServices),
+  tiles: standIn(startTiles),
 
   tto: [
-    async ({ photon }, use) => {
-      const tto = await startTto({ PHOTON_URL: photon.url });
+    async ({ photon, pushServices, tiles }, use) => {
+      const tto = await startTto({
+        PHOTON_URL: photon.url,
+        MAP_STYLE_URL: `${tiles.url}/style`,
+        EXPO_BASE_URL: pushServices.url,
+        WEB_PUSH_ORIGIN: pushServices.url,
+      });
       await use(tto);
       await tto.stop();
     },

@@ -18,7 +18,14 @@ export async function startTto(env: Record<string, string> = {}) {
     process.execPath,
     [fileURLToPath(new URL('../../apps/server/dist/tto.js', import.meta.url))],
     {
-      env: { PATH: process.env.PATH, DATA_DIR, PORT: String(port), PHOTON_URL: 'off', ...env },
+      env: {
+        PATH: process.env.PATH,
+        DATA_DIR,
+        PORT: String(port),
+        PHOTON_URL: 'off',
+        MAP_STYLE_URL: 'off',
+        ...env,
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );

@@ -44,7 +44,7 @@ const parts = {
     make: async (output) => (await import('./server')).bundleServer(output),
   },
   staticFiles: {
-    says: 'fonts and icons',
+    says: 'the app’s static files',
     sources: ['scripts/build/static-files.ts', 'apps/mobile/assets'],
     output: 'apps/mobile/public/static',
     make: async (output) => (await import('./static-files')).copyStaticFiles(output),

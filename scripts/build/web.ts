@@ -9,7 +9,8 @@ import { runExpo } from '../run-program';
 async function addServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,mjs,css,woff2,png,svg,webmanifest}'],
+    globPatterns: ['**/*.{html,js,css,woff2,png,svg,webmanifest,wasm,pfb,ttf}'],
+    importScripts: ['/push-worker.js'],
     swDest: join(folder, 'sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,

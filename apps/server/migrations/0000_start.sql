@@ -6,7 +6,7 @@ CREATE TABLE "attempts" (
 --> statement-breakpoint
 CREATE TABLE "devices" (
 	"token" text PRIMARY KEY NOT NULL,
-	"platform" text NOT NULL,
+	"keys" jsonb,
 	"sessionId" uuid NOT NULL,
 	CONSTRAINT "devices_sessionId_unique" UNIQUE("sessionId")
 );
@@ -73,6 +73,7 @@ CREATE TABLE "documents" (
 	"showDateId" uuid,
 	"visibleTo" jsonb NOT NULL,
 	"fileKey" text NOT NULL,
+	"fileName" text NOT NULL,
 	"mimeType" text NOT NULL,
 	"sizeBytes" integer NOT NULL,
 	"uploadedBy" uuid,
@@ -160,6 +161,7 @@ CREATE TABLE "notices" (
 	"body" text NOT NULL,
 	"fromId" uuid,
 	"showDateId" uuid,
+	"requestId" uuid,
 	"recipients" uuid[] NOT NULL,
 	"sentAt" timestamp with time zone NOT NULL,
 	CONSTRAINT "notices_tourId_id_pk" PRIMARY KEY("tourId","id")
@@ -299,6 +301,7 @@ ALTER TABLE "notice_receipts" ADD CONSTRAINT "noticeReceipt_recipientId_fk" FORE
 ALTER TABLE "notices" ADD CONSTRAINT "notices_tourId_tour_heads_tourId_fk" FOREIGN KEY ("tourId") REFERENCES "public"."tour_heads"("tourId") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notice_fromId_fk" FOREIGN KEY ("tourId","fromId") REFERENCES "public"."memberships"("tourId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notice_showDateId_fk" FOREIGN KEY ("tourId","showDateId") REFERENCES "public"."show_dates"("tourId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notice_requestId_fk" FOREIGN KEY ("tourId","requestId") REFERENCES "public"."invitation_requests"("tourId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_tourId_tour_heads_tourId_fk" FOREIGN KEY ("tourId") REFERENCES "public"."tour_heads"("tourId") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_tourId_tour_heads_tourId_fk" FOREIGN KEY ("tourId") REFERENCES "public"."tour_heads"("tourId") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_assignments" ADD CONSTRAINT "roomAssignment_lodgingId_fk" FOREIGN KEY ("tourId","lodgingId") REFERENCES "public"."lodgings"("tourId","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -323,6 +326,7 @@ CREATE INDEX "notice_receipts_tourId_noticeId_index" ON "notice_receipts" USING 
 CREATE INDEX "notice_receipts_tourId_recipientId_index" ON "notice_receipts" USING btree ("tourId","recipientId");--> statement-breakpoint
 CREATE INDEX "notices_tourId_fromId_index" ON "notices" USING btree ("tourId","fromId");--> statement-breakpoint
 CREATE INDEX "notices_tourId_showDateId_index" ON "notices" USING btree ("tourId","showDateId");--> statement-breakpoint
+CREATE INDEX "notices_tourId_requestId_index" ON "notices" USING btree ("tourId","requestId");--> statement-breakpoint
 CREATE INDEX "room_assignments_tourId_lodgingId_index" ON "room_assignments" USING btree ("tourId","lodgingId");--> statement-breakpoint
 CREATE INDEX "schedule_items_tourId_showDateId_index" ON "schedule_items" USING btree ("tourId","showDateId");--> statement-breakpoint
 CREATE INDEX "schedule_items_tourId_placeId_index" ON "schedule_items" USING btree ("tourId","placeId");--> statement-breakpoint

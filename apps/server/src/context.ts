@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { FileStore } from './adapters/file-store';
 import type { Mailer } from './adapters/mail';
 import type { Database } from './db/database';
 import type { Keys } from './features/auth/keys';
@@ -13,6 +14,7 @@ export interface Context {
   tours: TourStore;
   sockets: Sockets;
   keys: Keys;
+  files: FileStore;
   /** Null without SMTP_URL. */
   mailer: Mailer | null;
   log: Logger;

@@ -1,4 +1,6 @@
+import { join } from 'node:path';
 import { pino } from 'pino';
+import { FileStore } from './adapters/file-store';
 import { createMailer } from './adapters/mail';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
@@ -42,7 +44,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const tours = new TourStore(database, now, (state) => sockets.tourCommitted(state));
     const keys = await loadKeys(database.sql);
     const mailer = createMailer(settings);
-    const context = { settings, database, tours, sockets, keys, mailer, log, now, print };
+    const files = new FileStore(join(settings.dataDir, 'files'));
+    const context = { settings, database, tours, sockets, keys, files, mailer, log, now, print };
 
     stops.push(await startJobs(context), keepLevel(context, peers));
     const app = await buildApp(context);

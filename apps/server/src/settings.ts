@@ -17,6 +17,11 @@ export interface Settings {
   mailFrom: string;
   /** Null turns online place search off. */
   photonUrl: string | null;
+  /** Null turns street maps off. */
+  mapStyleUrl: string | null;
+  expoAccessToken: string | null;
+  /** A Web Push service of one's own, beside the browser makers'. */
+  webPushOrigin: string | null;
   /** Addresses or ranges of the proxies whose forwarded headers are believed. */
   trustedProxies: string[];
 }
@@ -66,6 +71,9 @@ const environment = v.object({
   SMTP_URL: v.optional(address(['smtp', 'smtps'], 'smtps://user:password@mail.example.org')),
   MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'an email address'))),
   PHOTON_URL: service('https://photon.komoot.io'),
+  MAP_STYLE_URL: service('https://tiles.openfreemap.org/styles/liberty'),
+  EXPO_ACCESS_TOKEN: v.optional(v.string()),
+  WEB_PUSH_ORIGIN: v.optional(address(['http', 'https'], 'https://push.example.org')),
   TRUSTED_PROXIES: v.pipe(
     v.optional(v.string(), ''),
     v.transform((text) => text.split(/[\s,]+/).filter(Boolean)),
@@ -100,6 +108,9 @@ export function parseSettings(env: NodeJS.ProcessEnv): Settings {
     smtpUrl: output.SMTP_URL ?? null,
     mailFrom: output.MAIL_FROM ?? `Touring Team Organiser <tours@${ownHost}>`,
     photonUrl: output.PHOTON_URL,
+    mapStyleUrl: output.MAP_STYLE_URL,
+    expoAccessToken: output.EXPO_ACCESS_TOKEN ?? null,
+    webPushOrigin: URL.parse(output.WEB_PUSH_ORIGIN ?? '')?.origin ?? null,
     trustedProxies: output.TRUSTED_PROXIES,
   };
 }

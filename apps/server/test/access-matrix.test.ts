@@ -1,5 +1,6 @@
 /** The expected answers are written out here on purpose, and not read from the model. */
 import { randomUUID } from 'node:crypto';
+import { getFileLink } from '@tto/model/api/files';
 import { previewImport } from '@tto/model/api/imports';
 import { locatePin, searchPlaces } from '@tto/model/api/places';
 import {
@@ -38,7 +39,7 @@ async function freshTour() {
     });
   }
   await admin.run(tourId, 'person.remove', await removed.membership(tourId));
-  await furnish(server, tourId, admin, member);
+  await furnish(tourId, admin, member);
   return tourId;
 }
 
@@ -131,12 +132,33 @@ describe('routes', () => {
   test('every operation on a tour is in this matrix, and under the API’s own addresses', async () => {
     const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
     const onTour = Object.keys(paths).filter(
-      (path) => path.includes('{') && !path.includes('/commands/'),
+      (path) => path.startsWith('/tours/{') && !path.includes('/commands/'),
     );
     expect(onTour.toSorted()).toEqual(
       [...new Set(routes.map(([{ path }]) => path.replace(/:(\w+)/g, '{$1}')))].toSorted(),
     );
     expect(Object.keys(paths).filter((path) => !API_PATHS.test(path))).toEqual([]);
+  });
+
+  test('a file, its link and its upload', async () => {
+    const { admin, member, other, removed, outsider } = people;
+    const docId = (await admin.rows(tourId)).all('document')[0].id;
+    const results = [];
+    for (const person of [admin, member, other, removed, outsider]) {
+      results.push([
+        (await fetch(`${server.url}/files/${tourId}/${docId}`, { headers: person.api.headers }))
+          .status,
+        await outcome(person.api.call(getFileLink, { params: { tourId, docId } })),
+        await outcome(person.upload(tourId, docId, 'x')),
+      ]);
+    }
+    expect(results).toEqual([
+      [200, 'ok', 'ok'],
+      [200, 'ok', 'notAllowed'],
+      [404, 'notFound', 'notAllowed'],
+      [404, 'notFound', 'notFound'],
+      [404, 'notFound', 'notFound'],
+    ]);
   });
 
   test('the socket', async () => {

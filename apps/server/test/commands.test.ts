@@ -209,6 +209,25 @@ describe('dates and times', () => {
     expect(await askAt('2027-02-13T13:00:00Z')).toBe('requestsClosed');
   });
 
+  test('admins hear of a guest request, and its member of the decision', async () => {
+    const { tourId, admin, ana, date } = await tourWithDate();
+    const request = twoPlaces(date.id);
+    await ana.run(tourId, 'invitation.request', request);
+    await admin.run(tourId, 'invitation.decide', {
+      id: request.id,
+      status: 'declined',
+      reply: 'Full',
+    });
+    const told = (await admin.rows(tourId))
+      .all('notice')
+      .filter(({ requestId }) => requestId)
+      .map(({ type, recipients }) => [type, recipients]);
+    expect(told).toEqual([
+      ['guestRequest', [(await admin.membership(tourId)).id]],
+      ['guestDecision', [(await ana.membership(tourId)).id]],
+    ]);
+  });
+
   test('a cancelled date that is saved again sends no second notice', async () => {
     const { tourId, admin, ana, date } = await tourWithDate();
     const { version } = await admin.run(tourId, 'date.save', {

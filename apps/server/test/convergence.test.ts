@@ -121,7 +121,7 @@ async function withTour(run) {
     members.push(await new Member(person, n % 2 ? secondServer : server, tourId).start());
   }
   try {
-    await furnish(server, tourId, founder, others[0]);
+    await furnish(tourId, founder, others[0]);
     await run(members, tourId);
   } finally {
     for (const { device } of members) await device.quit();

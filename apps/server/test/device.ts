@@ -9,6 +9,13 @@ import type { TestServer } from './harness';
 export class TestDevice implements Device {
   name = 'Test phone';
   journal = memoryJournal();
+  kept = new Map<string, Uint8Array<ArrayBuffer>>();
+  files: Device['files'] = {
+    names: async () => [...this.kept.keys()],
+    read: async (name) => this.kept.get(name),
+    write: async (name, bytes) => void this.kept.set(name, bytes),
+    remove: async (name) => void this.kept.delete(name),
+  };
   token: string | null = null;
   timeoutMs = 50_000;
   offline = false;

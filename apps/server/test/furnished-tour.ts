@@ -1,6 +1,6 @@
 /** A tour with a row of every kind, and an input for every command. */
 import { randomUUID } from 'node:crypto';
-import { EVERYONE, only } from '@tto/model/audience';
+import { only } from '@tto/model/audience';
 import type { CommandInputs, CommandName } from '@tto/model/commands';
 import type { Kind } from '@tto/model/entity';
 import type { Row } from '@tto/model/rows';
@@ -14,36 +14,10 @@ import {
   aRoom,
   aStay,
 } from '../../../packages/model/test/edits';
-import type { TestServer } from './harness';
 import type { Person } from './person';
 
-export async function addDocument(
-  server: TestServer,
-  tourId: string,
-  fields: Partial<Row<'document'>>,
-) {
-  const { database, tours } = server.running.context;
-  return database.transaction(async (tx) => {
-    const { draft, commit } = (await tours.lock(tx, tourId))!;
-    const row = draft.add('document', randomUUID(), {
-      title: 'Ticket',
-      category: 'travel',
-      showDateId: null,
-      visibleTo: EVERYONE,
-      fileKey: '',
-      mimeType: 'application/pdf',
-      sizeBytes: 1,
-      uploadedBy: null,
-      uploadedAt: draft.stamp.updatedAt,
-      ...fields,
-    });
-    await commit({ command: 'document.upload', actorId: null });
-    return row;
-  });
-}
-
 /** Each row that can be restricted is restricted to `owner`. */
-export async function furnish(server: TestServer, tourId: string, admin: Person, owner: Person) {
+export async function furnish(tourId: string, admin: Person, owner: Person) {
   const { id } = await owner.membership(tourId);
   const place = aPlace();
   const date = aDate({ venueId: place.id });
@@ -73,7 +47,7 @@ export async function furnish(server: TestServer, tourId: string, admin: Person,
     places: 2,
     note: '',
   });
-  await addDocument(server, tourId, { visibleTo: only(id), showDateId: date.id });
+  await admin.addDocument(tourId, { visibleTo: only(id), showDateId: date.id });
 }
 
 /** `choose(n)` gives a number below n. Inputs name rows of `rows`, and spare the tour's founder. */
@@ -186,7 +160,12 @@ export function commandInputs(
       reply: word(),
     }),
     'invitation.cancel': () => any('invitationRequest'),
-    'notice.send': () => ({ id: randomUUID(), title: word(), body: '', to: audience() }),
+    'notice.send': () => ({
+      id: randomUUID(),
+      title: word(),
+      body: '',
+      to: { ...audience(), everyone: choose(2) === 0 },
+    }),
     'notice.mark': () => ({ noticeIds: some('notice'), as: one(['read', 'acknowledged']) }),
   };
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Api } from '@tto/client/api';
 import { Puller } from '@tto/client/pull';
 import { membershipOf } from '@tto/model/access';
+import { uploadFile } from '@tto/model/api/files';
+import { EVERYONE } from '@tto/model/audience';
 import { commandRoute, createTour, getInviteCode, joinTour } from '@tto/model/api/tours';
 import type { CommandInputs, CommandName } from '@tto/model/commands';
 import { RowSet } from '@tto/model/tour-rows';
@@ -43,6 +45,39 @@ export class Person {
       body,
       idempotencyKey,
     });
+  }
+
+  async upload(tourId: string, docId: string, body: BodyInit) {
+    const request = { method: 'PUT', headers: this.api.headers, body, duplex: 'half' };
+    const response = await fetch(
+      `${this.api.connection.serverUrl}/files/${tourId}/${docId}`,
+      request,
+    );
+    return this.api.read(uploadFile, { ok: response.ok, data: await response.json() }).uploadId;
+  }
+
+  async addDocument(
+    tourId: string,
+    fields: Partial<CommandInputs['document.save']> = {},
+    content: BodyInit = 'A ticket',
+    fileName = 'ticket.pdf',
+  ) {
+    const id = fields.id ?? randomUUID();
+    const upload = { uploadId: await this.upload(tourId, id, content), fileName, mimeType: '' };
+    const details = {
+      version: null,
+      title: 'Ticket',
+      category: 'travel',
+      showDateId: null,
+      visibleTo: EVERYONE,
+    } as const;
+    const { version } = await this.run(tourId, 'document.save', {
+      ...details,
+      ...fields,
+      id,
+      upload,
+    });
+    return { id, version };
   }
 
   /** All that this person may see of the tour, freshly pulled. */

@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { serveOnLoopback } from './loopback';
 
 /** Answers as Photon does: GeoJSON, longitude first, with no formatted address and no zone. */
 export async function startPhoton() {
@@ -9,7 +8,7 @@ export async function startPhoton() {
     geometry: { type: 'Point', coordinates },
     properties,
   });
-  const server = createServer((request, response) => {
+  const server = await serveOnLoopback((request, response) => {
     const text = new URL(request.url!, 'http://photon').searchParams.get('q')!;
     asked.push(text);
     if (text === 'fail') return response.writeHead(500).end();
@@ -33,11 +32,6 @@ export async function startPhoton() {
     response
       .writeHead(200, { 'content-type': 'application/json' })
       .end(JSON.stringify({ type: 'FeatureCollection', features }));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    asked,
-    close: () => server.close().closeAllConnections(),
-  };
+  });
+  return { ...server, asked };
 }

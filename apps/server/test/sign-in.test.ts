@@ -1,6 +1,8 @@
 import {
   confirmPairing,
+  endSignIn,
   getAccount,
+  listSignIns,
   previewPairing,
   registerDevice,
   requestCode,
@@ -91,6 +93,18 @@ describe('a sign-in', () => {
     }
   });
 
+  test('can be ended from another of its owner’s devices, and by nobody else', async () => {
+    const [phone, stranger] = [await server.person('Ana'), await server.person('Ben')];
+    const laptop = await server.person('Ana', phone.email);
+    const params = { id: (await laptop.api.call(listSignIns)).find(({ current }) => !current).id };
+    expect(await outcome(stranger.api.call(endSignIn, { params }))).toBe('notFound');
+    await laptop.api.call(endSignIn, { params });
+    expect([
+      await outcome(phone.api.call(getAccount)),
+      await outcome(laptop.api.call(getAccount)),
+    ]).toEqual(['signedOut', 'ok']);
+  });
+
   test('cannot be made without the key', async () => {
     const unsigned = new UnsecuredJWT(decodeJwt((await server.person('Ana')).token)).encode();
     expect(await outcome(server.api(unsigned).call(getAccount))).toBe('signedOut');
@@ -102,7 +116,7 @@ describe('a sign-in', () => {
       server.query('select "userId" from devices join sessions on id = "sessionId"');
     for (const person of [ana, ben]) {
       await person.api.call(registerDevice, {
-        body: { token: 'ExponentPushToken[x]', platform: 'ios' },
+        body: { token: 'ExponentPushToken[x]' },
       });
     }
     expect(await owners()).toEqual([{ userId: ben.userId }]);

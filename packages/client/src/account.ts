@@ -12,8 +12,9 @@ import { tourSummary, type TourSummary } from '@tto/model/api/tours';
 import * as v from 'valibot';
 import { Api, failedWith } from './api';
 import type { Device } from './device';
+import { filePrefix, isUsersJournal, journalPrefix } from './names';
 import { Observable } from './observable';
-import { cachePrefix, Session } from './session';
+import { Session } from './session';
 
 const RECORD = 'account';
 
@@ -83,8 +84,7 @@ export class Account extends Observable<AccountState> {
     await this.settleSignOut();
     const reply = await this.api().call(signIn, { body: { ...proof, device: this.device.name } });
     await this.device.tokenStore?.write(reply.token ?? null);
-    const own = cachePrefix(this.state.serverUrl, reply.user.id);
-    await this.wipe((name) => !name.startsWith(own));
+    await this.wipe('others than', reply.user.id);
     await this.enter(reply.user, null, reply.token ?? null);
     return reply.tourId;
   }
@@ -124,7 +124,7 @@ export class Account extends Observable<AccountState> {
   }
 
   private leave(signOutOwed: boolean): Promise<void> {
-    const { session, serverUrl } = this.state;
+    const { session } = this.state;
     if (!session) return this.leaving;
     this.set({ session: null });
     const userId = session.state.user.id;
@@ -136,7 +136,7 @@ export class Account extends Observable<AccountState> {
         await this.write({ user: null, tours: null, signOutOwed });
         if (!signOutOwed) await this.device.tokenStore?.write(null);
       }
-      await this.wipe((name) => name.startsWith(cachePrefix(serverUrl, userId)));
+      await this.wipe('only', userId);
     })());
   }
 
@@ -155,10 +155,17 @@ export class Account extends Observable<AccountState> {
     await this.write({ ...stored, signOutOwed: false });
   }
 
-  private async wipe(chosen: (name: string) => boolean): Promise<void> {
-    const { journal } = this.device;
-    const names = await journal.names().catch(() => []);
-    for (const name of names) if (name !== RECORD && chosen(name)) await journal.remove(name);
+  private async wipe(whose: 'only' | 'others than', userId: string): Promise<void> {
+    const { journal, files } = this.device;
+    const owner = { serverUrl: this.state.serverUrl, userId };
+    const goes = (name: string, prefix: string): boolean =>
+      name.startsWith(prefix) === (whose === 'only');
+    for (const name of await journal.names().catch(() => [])) {
+      if (isUsersJournal(name) && goes(name, journalPrefix(owner))) await journal.remove(name);
+    }
+    for (const name of await files.names().catch(() => [])) {
+      if (goes(name, filePrefix(owner))) await files.remove(name);
+    }
   }
 
   // A device whose disk refuses us still works while it is online, so neither of these throws.

@@ -20,7 +20,7 @@ export type Reach = 'online' | 'offline' | 'slow';
 
 export class ApiError extends Error {
   constructor(
-    readonly code: ProblemCode | Exclude<Reach, 'online'>,
+    readonly code: ProblemCode | Exclude<Reach, 'online'> | 'interrupted',
     readonly details: Partial<ProblemReply> = {},
   ) {
     super(details.message ?? code);
@@ -51,6 +51,11 @@ export type CallOptions<R extends Route> = Part<'params', ParamsOf<R>> &
   Part<'query', Unparsed<R['query']>> &
   Part<'body', Unparsed<R['body']>> & { idempotencyKey?: string };
 
+export interface Answer {
+  ok: boolean;
+  data: unknown;
+}
+
 interface AnyOptions {
   params?: Record<string, string>;
   query?: Record<string, unknown>;
@@ -79,7 +84,12 @@ export class Api extends Observable<{ reach: Reach; signedOut: boolean }> {
     ...options: object extends CallOptions<R> ? [CallOptions<R>?] : [CallOptions<R>]
   ): Promise<Parsed<R['reply']>>;
   async call(route: Route, options: AnyOptions = {}): Promise<unknown> {
-    const { ok, data } = await this.send(route, options);
+    return this.read(route, await this.send(route, options));
+  }
+
+  /** The reply, or else the failure, in what the server answered to a route. */
+  read<R extends Route>(route: R, answer: Answer): Parsed<R['reply']>;
+  read(route: Route, { ok, data }: Answer): unknown {
     const reply = v.safeParse(route.reply, data);
     if (ok && reply.success && typeof data === 'object') {
       this.reached('online');
@@ -101,7 +111,7 @@ export class Api extends Observable<{ reach: Reach; signedOut: boolean }> {
     return new ApiError(reach);
   }
 
-  private async send(route: Route, options: AnyOptions): Promise<{ ok: boolean; data: unknown }> {
+  private async send(route: Route, options: AnyOptions): Promise<Answer> {
     const { params = {}, query, body, idempotencyKey } = options;
     const { serverUrl, usesCookie, timeoutMs = TIMEOUT_MS } = this.connection;
     const path = route.path.replace(/:(\w+)/g, (_, name: string) =>

@@ -9,6 +9,8 @@ import type { Batch, Cache, Mark } from './cache';
 import type { Device } from './device';
 import { Observable } from './observable';
 import { Puller, type Pulled } from './pull';
+import { ReceiptQueue } from './receipt-queue';
+import { TourFiles } from './tour-files';
 import { TourSocket } from './tour-socket';
 
 export interface TourStatus {
@@ -24,6 +26,8 @@ export interface TourStatus {
 export class LiveTour extends Observable<TourStatus> {
   readonly rows = new RowSet();
   readonly puller: Puller;
+  readonly files: TourFiles;
+  readonly receipts: ReceiptQueue;
   private mark: Mark | undefined;
   /** Frames and pulls take turns, so each starts from the checkpoint that the last one left. */
   private turn: Promise<unknown>;
@@ -43,6 +47,8 @@ export class LiveTour extends Observable<TourStatus> {
   ) {
     super({ phase: 'opening', syncedAt: null });
     this.puller = new Puller(api, id);
+    this.files = new TourFiles(this, api, device);
+    this.receipts = new ReceiptQueue(this, api, device.journal);
     this.turn = cache
       .follow(id, (batch) => this.received(batch))
       .then((unfollow) => (this.unfollow = unfollow));
@@ -101,10 +107,12 @@ export class LiveTour extends Observable<TourStatus> {
     }
   }
 
-  close(): void {
+  /** Ends once nothing more will be written to the device. */
+  async close(): Promise<void> {
     this.closed = true;
     this.disconnect();
     this.unfollow?.();
+    await Promise.all([this.files.close(), this.receipts.close()]);
   }
 
   private disconnect(): void {
@@ -123,6 +131,9 @@ export class LiveTour extends Observable<TourStatus> {
     try {
       await this.apply(await this.puller.pull(this.mark?.checkpoint));
       this.backoff.reset();
+      // The server can be reached, so this is the moment for what has been waiting.
+      void this.files.tend();
+      void this.receipts.send();
     } catch (error) {
       if (failedWith(error, 'notFound')) await this.forget();
       else if (this.socket) this.backoff.failed();
@@ -161,6 +172,7 @@ export class LiveTour extends Observable<TourStatus> {
     for (const id of gone) this.rows.delete(id);
     for (const row of rows) this.rows.put(row);
     this.mark = mark ?? this.mark;
+    if (this.mark) void this.files.tend();
     this.set({
       phase: this.mark ? 'ready' : 'missing',
       syncedAt: this.mark?.syncedAt ?? null,
@@ -169,8 +181,8 @@ export class LiveTour extends Observable<TourStatus> {
   }
 
   private async forget(): Promise<void> {
-    this.close();
-    await this.cache.drop(this.id);
+    await this.close();
+    await Promise.all([this.cache.drop(this.id), this.files.drop(), this.receipts.drop()]);
     for (const { id } of [...this.rows.values()]) this.rows.delete(id);
     this.set({ phase: 'gone', syncedAt: null });
   }

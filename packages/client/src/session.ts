@@ -6,6 +6,7 @@ import { Backoff } from './backoff';
 import { Cache } from './cache';
 import type { Device } from './device';
 import { LiveTour } from './live-tour';
+import { journalPrefix } from './names';
 import { Observable } from './observable';
 
 export interface SessionState {
@@ -14,10 +15,6 @@ export interface SessionState {
   tours: TourSummary[] | null;
   /** False while the disk refuses writes: what is shown would not be there offline. */
   stored: boolean;
-}
-
-export function cachePrefix(serverUrl: string, userId: string): string {
-  return `cache ${serverUrl} ${userId} `;
 }
 
 /** One user, signed in to one server. */
@@ -46,7 +43,7 @@ export class Session extends Observable<SessionState> {
   ): Promise<Session> {
     const cache = await Cache.open({
       journal: device.journal,
-      prefix: cachePrefix(api.connection.serverUrl, known.user.id),
+      prefix: `${journalPrefix(api.connection)}rows `,
       onWrite: (stored) => stored !== session.state.stored && session.set({ stored }),
     });
     const session: Session = new Session(api, cache, device, known);
@@ -109,7 +106,7 @@ export class Session extends Observable<SessionState> {
   async close(): Promise<void> {
     this.closed = true;
     this.backoff.reset();
-    for (const tour of this.live.values()) tour.close();
+    await Promise.all([...this.live.values()].map((tour) => tour.close()));
     await this.cache.close();
   }
 

@@ -100,10 +100,14 @@ export const commands = {
   'contact.delete': byAdmin('Delete an organizer', seen),
 
   'document.save': byAdmin(
-    'Change the title, category, date or audience of a document',
+    'Publish an uploaded file, replace a document’s file, or change its details',
     v.object({
-      ...seen.entries,
+      ...editOf,
       ...v.pick(document.schema, ['title', 'category', 'showDateId', 'visibleTo']).entries,
+      /** What `PUT /files/{tourId}/{docId}` answered, with the file's own name and type. */
+      upload: v.optional(
+        v.object({ uploadId: id, ...v.pick(document.schema, ['fileName', 'mimeType']).entries }),
+      ),
     }),
   ),
   'document.delete': byAdmin('Delete a document', seen),

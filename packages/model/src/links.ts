@@ -15,3 +15,12 @@ export function serverOrigin(typed: string): string {
   const isLocal = /^(\d+(\.\d+){3}|localhost|[^:]+\.local)(:\d+)?$/.test(host);
   return `${scheme ?? (isLocal ? 'http' : 'https')}://${host}`;
 }
+
+/** A join link or a personal link as the phone app opens it, with its server. Else null. */
+export function appLink(link: string): string | null {
+  const [, server, page, query = '', secret = ''] =
+    /^(https?:\/\/[^/]+)\/(join|link)(?:\?([^#]*))?(#.*)?$/.exec(link.trim()) ?? [];
+  return server
+    ? `tto://${page}?server=${encodeURIComponent(server)}${query && `&${query}`}${secret}`
+    : null;
+}

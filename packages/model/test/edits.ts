@@ -4,7 +4,6 @@ import { EVERYONE } from '../src/audience';
 import type { CommandInputs } from '../src/commands';
 import type { DateEdit, ItemEdit, LodgingEdit, PlaceEdit, RoomEdit } from '../src/edits';
 import type { Kind } from '../src/entity';
-import type { Row } from '../src/rows';
 
 const fresh = () => ({ id: randomUUID() as string, version: null });
 
@@ -99,5 +98,10 @@ export const aContact = (fields: Partial<ContactEdit> = {}): ContactEdit => ({
 });
 
 /** The row that saving this edit would give. */
-export const asRow = <K extends Kind>(kind: K, edit: object) =>
-  ({ ...edit, kind, tourId: 'tour', version: 1, updatedAt: '2027-01-01T00:00:00.000Z' }) as Row<K>;
+export const asRow = (kind: Kind, edit: object) => ({
+  ...edit,
+  kind,
+  tourId: 'tour',
+  version: 1,
+  updatedAt: '2027-01-01T00:00:00.000Z',
+});

@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { account, useAccount } from '@/data/account';
+import { usePreference } from '@/data/preferences';
 import { i18n } from '@/i18n/setup';
 import { onWake } from '@/platform/wake';
 import { Overlays } from '@/ui/sheet';
@@ -15,7 +16,8 @@ void account.start();
 
 export function RootLayout(): ReactNode {
   const { starting } = useAccount();
-  const dark = useColorScheme() === 'dark';
+  const [system, theme] = [useColorScheme(), usePreference('theme')];
+  const dark = (theme === 'system' ? system : theme) === 'dark';
   const colors = dark ? palettes.dark : palettes.light;
   const base = dark ? DarkTheme : DefaultTheme;
   useEffect(() => onWake(() => account.wake()), []);

@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import type { DeviceParts } from './capabilities';
+import { files } from './files';
 import { openSocket } from './socket';
 
 const TOKEN = 'sign-in-token';
@@ -17,6 +18,7 @@ export const device: DeviceParts = {
   defaultServer: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   newId: randomUUID,
   openSocket,
+  files,
   journal: sqliteJournal(async (sql, values) =>
     (await (database ??= openDatabaseAsync('cache.db'))).getAllAsync(sql, values),
   ),

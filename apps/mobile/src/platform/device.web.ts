@@ -1,5 +1,6 @@
 import { v4 } from 'uuid';
 import type { DeviceParts } from './capabilities';
+import { files } from './files';
 import { indexedDbJournal } from './indexed-db-journal';
 import { openSocket } from './socket';
 
@@ -18,6 +19,7 @@ export const device: DeviceParts = {
   // A page on plain HTTP has no crypto.randomUUID.
   newId: () => v4(),
   openSocket,
+  files,
   journal: indexedDbJournal(),
   tokenStore: null,
 };

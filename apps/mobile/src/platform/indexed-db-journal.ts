@@ -1,23 +1,10 @@
 import type { Journal } from '@tto/client/storage/journal';
-import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
-
-interface Schema extends DBSchema {
-  journal: { key: [name: string, position: number]; value: string };
-}
+import type { IDBPObjectStore } from 'idb';
+import { openDatabase, type Schema } from './indexed-db';
 
 const entriesOf = (name: string): IDBKeyRange => IDBKeyRange.bound([name, 0], [name, Infinity]);
 
 export function indexedDbJournal(): Journal {
-  let database: Promise<IDBPDatabase<Schema>> | undefined;
-
-  function open(): Promise<IDBPDatabase<Schema>> {
-    return (database ??= openDB<Schema>('touring-team-organiser', 1, {
-      upgrade: (created) => void created.createObjectStore('journal'),
-      // Safari drops the connection of a tab that slept.
-      terminated: () => (database = undefined),
-    }));
-  }
-
   async function within<Mode extends IDBTransactionMode, Result>(
     name: string,
     mode: Mode,
@@ -26,7 +13,7 @@ export function indexedDbJournal(): Journal {
       last: number,
     ) => Promise<Result>,
   ): Promise<Result> {
-    const { store, done } = (await open()).transaction('journal', mode);
+    const { store, done } = (await openDatabase()).transaction('journal', mode);
     const last = await store.openKeyCursor(entriesOf(name), 'prev');
     const [result] = await Promise.all([work(store, last?.key[1] ?? 0), done]);
     return result;
@@ -52,10 +39,10 @@ export function indexedDbJournal(): Journal {
         return last + 1;
       }),
 
-    remove: async (name) => (await open()).delete('journal', entriesOf(name)),
+    remove: async (name) => (await openDatabase()).delete('journal', entriesOf(name)),
 
     names: async () => [
-      ...new Set((await (await open()).getAllKeys('journal')).map(([name]) => name)),
+      ...new Set((await (await openDatabase()).getAllKeys('journal')).map(([name]) => name)),
     ],
   };
 }

@@ -8,8 +8,8 @@ function systemMaps(): MapsApp {
 }
 
 /** False when no app would open. */
-export function openMaps(destination: Destination, app: MapsApp = systemMaps()): Promise<boolean> {
-  return Linking.openURL(mapsUrl(app, destination)).then(
+export function openMaps(destination: Destination, app: MapsApp | 'system'): Promise<boolean> {
+  return Linking.openURL(mapsUrl(app === 'system' ? systemMaps() : app, destination)).then(
     () => true,
     () => false,
   );

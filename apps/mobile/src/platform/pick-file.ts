@@ -11,7 +11,7 @@ export const pickFile: PickFile = async () => {
     name: asset.name,
     size: asset.size ?? file.size,
     mimeType: asset.mimeType ?? file.type,
-    uri: asset.uri,
+    body: { uri: asset.uri },
     base64: () => file.base64(),
   };
 };

@@ -18,7 +18,7 @@ export const pickFile: PickFile = async () => {
     name: file.name,
     size: file.size,
     mimeType: file.type,
-    uri: asset.uri,
+    body: file,
     base64: () => base64Of(file),
   };
 };

@@ -13,6 +13,19 @@ export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone })
   );
 }
 
+/** Marks the corner of an icon behind which something waits. Its control's label says what. */
+export function Dot({ inset }: { inset: number }): ReactNode {
+  const { accentFill, card } = useColors();
+  return (
+    <View
+      style={[
+        styles.dot,
+        { top: inset, right: inset, backgroundColor: accentFill, borderColor: card },
+      ]}
+    />
+  );
+}
+
 export function Avatar({ name }: { name: string }): ReactNode {
   const initials = name.split(/\s+/, 2).map(([first = '']) => first.toUpperCase());
   return (
@@ -26,6 +39,14 @@ export function Avatar({ name }: { name: string }): ReactNode {
 
 const styles = StyleSheet.create({
   badge: { borderWidth: 1, borderRadius: 99, paddingHorizontal: 9, paddingVertical: 3 },
+  dot: {
+    position: 'absolute',
+    width: 13,
+    height: 13,
+    borderRadius: 7,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
   avatar: {
     width: 38,
     height: 38,

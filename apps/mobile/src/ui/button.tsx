@@ -8,6 +8,7 @@ import { RADIUS, TARGET, useColors, type Tone } from './theme';
 const variants = {
   primary: { fill: 'accentFill', ink: 'onAccent' },
   secondary: { fill: 'raised', ink: 'text' },
+  floating: { fill: 'card', ink: 'text' },
   quiet: { fill: null, ink: 'accent' },
   plain: { fill: null, ink: 'muted' },
   danger: { fill: 'raised', ink: 'bad' },
@@ -51,6 +52,7 @@ export function Button({
         styles.button,
         !iconOnly && styles.labelled,
         grow && styles.grow,
+        variant === 'floating' && { borderWidth: 1, borderColor: colors.line },
         fill && { backgroundColor: colors[fill] },
       ]}
     >

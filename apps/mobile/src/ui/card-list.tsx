@@ -32,8 +32,8 @@ export function CardList<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const cells = useMemo(
     () =>
-      sections.flatMap((section): Cell<Item>[] => [
-        { key: section.title, section },
+      sections.flatMap((section, position): Cell<Item>[] => [
+        { key: `section ${position}`, section },
         ...section.items.map((item, n) => ({
           key: item.id,
           item,

@@ -112,6 +112,8 @@ const styles = StyleSheet.create({
   thumb: { width: 20, height: 20, borderRadius: 10 },
   chip: {
     minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

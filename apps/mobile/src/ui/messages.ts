@@ -6,6 +6,7 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   danger?: boolean;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge } from './badge';
+import { Badge, Dot } from './badge';
 import type { Icon } from './icons';
 import { Column, Line } from './layout';
 import { Tappable, type Action } from './tappable';
@@ -38,14 +38,7 @@ export function TabBar({ tabs }: { tabs: Destination[] }): ReactNode {
         >
           <View>
             <Glyph size={22} color={current ? colors.accent : colors.muted} />
-            {count ? (
-              <View
-                style={[
-                  styles.dot,
-                  { backgroundColor: colors.accentFill, borderColor: colors.card },
-                ]}
-              />
-            ) : null}
+            {count ? <Dot inset={-5} /> : null}
           </View>
           <Text
             variant="tiny"
@@ -105,15 +98,6 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 3 },
   tabLabel: { fontSize: 11 },
-  dot: {
-    position: 'absolute',
-    top: -3,
-    right: -6,
-    width: 13,
-    height: 13,
-    borderRadius: 7,
-    borderWidth: 2,
-  },
   rail: { width: 224, borderRightWidth: 1 },
   links: { padding: 12, paddingTop: 16, gap: 2 },
 });

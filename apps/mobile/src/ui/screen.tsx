@@ -30,6 +30,8 @@ export interface ScreenProps {
   /** For content that scrolls by itself, such as a long list. */
   fixed?: boolean;
   narrow?: boolean;
+  /** As wide as the window. */
+  full?: boolean;
   children?: ReactNode;
 }
 
@@ -42,12 +44,13 @@ export function Screen({
   footer,
   fixed,
   narrow,
+  full,
   children,
 }: ScreenProps): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
-  const column = [styles.column, narrow && styles.narrow];
+  const column = [styles.column, narrow && styles.narrow, full && styles.full];
 
   const header = (
     <Line wrap style={!back && styles.top}>
@@ -129,6 +132,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: 16 },
+  full: { maxWidth: '100%' },
   narrow: { maxWidth: 460 },
   back: { paddingLeft: 4, paddingRight: 8, paddingTop: 4 },
   note: { flexShrink: 0, maxWidth: '75%' },

@@ -36,7 +36,11 @@ export function Overlays(): ReactNode {
           onClose={() => question.answer(false)}
           footer={
             <>
-              <Button grow label={t`Cancel`} onPress={() => question.answer(false)} />
+              <Button
+                grow
+                label={question.cancelLabel ?? t`Cancel`}
+                onPress={() => question.answer(false)}
+              />
               <Button
                 grow
                 label={question.confirmLabel}

@@ -4,14 +4,14 @@ import { skippedTime } from '@tto/model/schedule';
 import { refuse } from '../refusal';
 import type { Draft } from '../sync/draft';
 import type { HandlersOf, Work } from '../sync/run-command';
-import { addNotice } from './notices';
+import { sendNotice } from './notices';
 
 export const dateHandlers: HandlersOf<'date' | 'item' | 'place'> = {
   'date.save': saveDate,
   'date.delete': ({ draft }, seen) => draft.delete(draft.existing('showDate', seen)),
-  'date.import': (work, { places, dates, items }) => {
+  'date.import': async (work, { places, dates, items }) => {
     for (const place of places) work.draft.save('place', place);
-    for (const date of dates) saveDate(work, { date });
+    for (const date of dates) await saveDate(work, { date });
     for (const item of items) saveItem(work.draft, item);
   },
 
@@ -25,13 +25,20 @@ export const dateHandlers: HandlersOf<'date' | 'item' | 'place'> = {
   'place.delete': ({ draft }, seen) => draft.delete(draft.existing('place', seen)),
 };
 
-function saveDate({ draft, viewer }: Work, { date, place }: CommandInputs['date.save']): void {
+async function saveDate(
+  { draft, viewer, tx }: Work,
+  { date, place }: CommandInputs['date.save'],
+): Promise<void> {
   const before = draft.get('showDate', date.id);
   draft.save('showDate', date);
   if (place) draft.save('place', place);
   if (before && before.status !== 'cancelled' && date.status === 'cancelled') {
     const others = draft.all('membership').filter(({ id }) => id !== viewer.id);
-    addNotice(draft, others, { type: 'cancelled', fromId: viewer.id, showDateId: date.id });
+    await sendNotice({ draft, tx }, others, {
+      type: 'cancelled',
+      fromId: viewer.id,
+      showDateId: date.id,
+    });
   }
 }
 

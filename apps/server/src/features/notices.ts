@@ -1,19 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { isIn } from '@tto/model/audience';
 import type { Fields, Row } from '@tto/model/rows';
+import { enqueue } from '../jobs/queue';
 import { refuse } from '../refusal';
 import type { Draft } from '../sync/draft';
-import type { HandlersOf } from '../sync/run-command';
+import type { HandlersOf, Work } from '../sync/run-command';
 
 export const noticeHandlers: HandlersOf<'notice'> = {
-  'notice.send': ({ draft, viewer }, { to, ...message }) => {
+  'notice.send': (work, { to, ...message }) => {
+    const { draft, viewer } = work;
     const team = draft.all('membership');
     const known =
       to.people.every((id) => draft.get('membership', id)) &&
       to.groups.every((id) => draft.get('group', id));
     if (!known) refuse('unknownReference', { field: 'to' });
     const recipients = team.filter((person) => person.id !== viewer.id && isIn(person, to));
-    addNotice(draft, recipients, { ...message, type: 'message', fromId: viewer.id });
+    if (recipients.length === 0) refuse('noRecipients', { field: 'to' });
+    return sendNotice(work, recipients, { ...message, type: 'message', fromId: viewer.id });
   },
 
   'notice.mark': ({ draft, viewer }, { noticeIds, as }) => {
@@ -29,17 +32,29 @@ export const noticeHandlers: HandlersOf<'notice'> = {
 };
 
 type Content = Pick<Fields<'notice'>, 'type' | 'fromId'> &
-  Partial<Pick<Row<'notice'>, 'id' | 'title' | 'body' | 'showDateId'>>;
+  Partial<Pick<Row<'notice'>, 'id' | 'title' | 'body' | 'showDateId' | 'requestId'>>;
+
+/** The inbox rows and the job that pushes them are written with their cause. */
+export async function sendNotice(
+  { draft, tx }: Pick<Work, 'draft' | 'tx'>,
+  recipients: Row<'membership'>[],
+  content: Content,
+): Promise<void> {
+  if (recipients.length === 0) return;
+  const noticeId = addNotice(draft, recipients, content);
+  await enqueue(tx, 'pushNotice', { tourId: draft.stamp.tourId, noticeId });
+}
 
 export function addNotice(
   draft: Draft,
   recipients: Row<'membership'>[],
   { id = randomUUID(), ...content }: Content,
-): void {
+): string {
   draft.add('notice', id, {
     title: '',
     body: '',
     showDateId: null,
+    requestId: null,
     ...content,
     recipients: recipients.map((person) => person.id),
     sentAt: draft.stamp.updatedAt,
@@ -48,4 +63,5 @@ export function addNotice(
     const unread = { readAt: null, acknowledgedAt: null };
     draft.add('noticeReceipt', randomUUID(), { noticeId: id, recipientId: person.id, ...unread });
   }
+  return id;
 }

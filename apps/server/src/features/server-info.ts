@@ -12,8 +12,8 @@ const health = route({
 });
 
 export function serverRoutes(api: Api): void {
-  const { settings, database } = api.context;
-  const { publicUrl, photonUrl } = settings;
+  const { settings, database, keys } = api.context;
+  const { publicUrl, photonUrl, mapStyleUrl } = settings;
 
   api.handle(health, async () => {
     await database.pool.query('select 1');
@@ -23,5 +23,7 @@ export function serverRoutes(api: Api): void {
   api.handle(serverInfo, async () => ({
     publicUrl,
     onlineSearch: photonUrl !== null,
+    mapStyleUrl,
+    webPushKey: keys.webPush.publicKey,
   }));
 }

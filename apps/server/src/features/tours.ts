@@ -8,6 +8,7 @@ import type { Sql, Transaction } from '../db/database';
 import { memberships, showDates, tours } from '../db/schema/entities';
 import { tourHeads } from '../db/schema/tours';
 import type { Api } from '../http/api';
+import { enqueue } from '../jobs/queue';
 import { refuse } from '../refusal';
 import type { Draft } from '../sync/draft';
 import type { HandlersOf } from '../sync/run-command';
@@ -81,7 +82,7 @@ export async function foundTour(
   context: Context,
   userId: string,
   { id, name, sample }: { id: string; name: string; sample: boolean },
-  fill?: (draft: Draft, founder: Row<'membership'>, tx: Transaction) => unknown,
+  fill?: (draft: Draft, founder: Row<'membership'>) => unknown,
 ): Promise<TourSummary> {
   await context.database.transaction(async (tx) => {
     const user = await lockUser(tx, userId);
@@ -94,7 +95,7 @@ export async function foundTour(
 
     draft.add('tour', id, { name, sample, shareRooming: false, createdBy: userId });
     const founder = draft.add('membership', randomUUID(), newMember(draft, user, 'admin'));
-    await fill?.(draft, founder, tx);
+    await fill?.(draft, founder);
     await commit({ command: 'tour.create', actorId: founder.id });
   });
   return summaryOf(context, userId, id);
@@ -102,5 +103,6 @@ export async function foundTour(
 
 export async function dropTour(context: Context, tx: Transaction, tourId: string): Promise<void> {
   await tx.sql.delete(tourHeads).where(eq(tourHeads.tourId, tourId));
+  await enqueue(tx, 'deleteFiles', { key: `tours/${tourId}` });
   tx.afterCommit(() => context.sockets.tourDeleted(tourId));
 }

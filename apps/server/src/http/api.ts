@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { ParamsOf, Parsed, Route, Unparsed } from '@tto/model/api/route';
 import { id } from '@tto/model/fields';
 import { isProblemCode } from '@tto/model/problems';
@@ -21,7 +22,9 @@ export interface Call<R extends Route> {
   reply: FastifyReply;
 }
 
-type Handler<R extends Route> = (call: Call<R>) => Promise<Unparsed<R['reply']> | RawJson>;
+type Handler<R extends Route> = (
+  call: Call<R>,
+) => Promise<Unparsed<R['reply']> | RawJson | Readable>;
 
 type AnyCall = Record<'params' | 'query' | 'body', unknown> &
   Pick<Call<Route>, 'request' | 'reply'> & { caller: Caller | undefined };
@@ -55,7 +58,22 @@ export class Api {
   handle<R extends Route>(route: R, handler: Handler<R>): void;
   handle(route: Route, handler: (call: never) => Promise<unknown>): void {
     this.routes.push(route);
-    this.app.route({
+    if (route.bytes !== 'body') return this.add(this.app, route, handler);
+    // Whatever type the sender gives its file, the handler reads the request as it comes.
+    this.app.register(async (scope) => {
+      scope.removeAllContentTypeParsers();
+      scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+      this.add(scope, route, handler);
+    });
+  }
+
+  private add(
+    app: FastifyInstance,
+    route: Route,
+    handler: (call: never) => Promise<unknown>,
+  ): void {
+    app.route({
+      compress: route.bytes && false,
       method: route.method,
       url: route.path,
       bodyLimit: route.bodyLimit,

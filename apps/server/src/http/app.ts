@@ -6,6 +6,8 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { accountRoutes } from '../features/account/routes';
 import { authRoutes } from '../features/auth/routes';
+import { documentRoutes } from '../features/documents/routes';
+import { deviceRoutes } from '../features/push/devices';
 import { importRoutes } from '../features/import/routes';
 import { placeRoutes } from '../features/places/routes';
 import { sampleTourRoutes } from '../features/sample-tour/routes';
@@ -27,6 +29,8 @@ const features: ((api: Api) => void)[] = [
   teamRoutes,
   placeRoutes,
   importRoutes,
+  documentRoutes,
+  deviceRoutes,
   syncRoutes,
 ];
 
@@ -39,12 +43,13 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 }
 
 export async function buildApp(context: Context): Promise<FastifyInstance> {
-  const { trustedProxies } = context.settings;
+  const { trustedProxies, mapStyleUrl } = context.settings;
   const app = Fastify({ trustProxy: trustedProxies.length > 0 && trustedProxies });
 
   app.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
     const refusal = asRefusal(error);
-    if (refusal.status === 500) {
+    // A sender who hung up halfway is no fault of ours.
+    if (refusal.status === 500 && !request.raw.readableAborted) {
       // Drizzle's own error lists the query's values, which are people's details.
       context.log.error({ err: error.cause ?? error, route: request.routeOptions.url });
     }
@@ -55,7 +60,13 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   await app.register(helmet, {
     // These would break, or only raise warnings on, a server that a crew reaches by plain HTTP.
     contentSecurityPolicy: {
-      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
+      directives: {
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // pdf.js decodes scans with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        connectSrc: ["'self'", ...(mapStyleUrl ? [new URL(mapStyleUrl).origin] : [])],
+      },
     },
     strictTransportSecurity: { includeSubDomains: false },
     crossOriginOpenerPolicy: false,

@@ -31,14 +31,20 @@ function parametersOf({ path, query }: Route): object[] {
   return [...inPath, ...inQuery, ...(path.includes('/commands/') ? [key] : [])];
 }
 
+const BYTES = { 'application/octet-stream': {} };
+
 function operationOf(route: Route): object {
+  const body = route.bytes === 'body' ? BYTES : route.body && asJson(describe(route.body));
   return {
     summary: route.summary,
     security: route.open ? [] : [{ bearer: [] }],
     parameters: parametersOf(route),
-    requestBody: route.body && { required: true, content: asJson(describe(route.body)) },
+    requestBody: body && { required: true, content: body },
     responses: {
-      200: { description: 'Done', content: asJson(describe(route.reply)) },
+      200: {
+        description: 'Done',
+        content: route.bytes === 'reply' ? BYTES : asJson(describe(route.reply)),
+      },
       default: {
         description: 'Refused',
         content: asJson({ $ref: '#/components/schemas/problem' }),

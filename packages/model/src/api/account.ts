@@ -37,6 +37,10 @@ export const serverInfo = route({
     /** The address for links and QR codes; null when only the client's own is known. */
     publicUrl: v.nullable(v.string()),
     onlineSearch: v.boolean(),
+    /** A MapLibre style, or null where street maps are turned off. */
+    mapStyleUrl: v.nullable(v.string()),
+    /** The public key with which a browser subscribes to Web Push. */
+    webPushKey: v.string(),
   }),
 });
 
@@ -125,10 +129,34 @@ export const deleteAccount = route({
   reply: done,
 });
 
+export const listSignIns = route({
+  method: 'GET',
+  path: '/me/sessions',
+  summary: 'The devices on which I am signed in',
+  reply: v.array(v.object({ id, device: v.string(), createdAt: instant, current: v.boolean() })),
+});
+
+export const endSignIn = route({
+  method: 'DELETE',
+  path: '/me/sessions/:id',
+  summary: 'Sign one of my devices out',
+  reply: done,
+});
+
 export const registerDevice = route({
   method: 'POST',
   path: '/devices',
-  summary: 'Register a push token for this sign-in',
-  body: v.object({ token: requiredText(1000), platform: v.picklist(['ios', 'android', 'web']) }),
+  summary: 'Register an Expo push token, or a Web Push endpoint with its keys, for this sign-in',
+  body: v.object({
+    token: requiredText(1000),
+    keys: v.optional(v.object({ p256dh: requiredText(200), auth: requiredText(100) })),
+  }),
+  reply: done,
+});
+
+export const unregisterDevice = route({
+  method: 'DELETE',
+  path: '/devices',
+  summary: 'Stop pushes to this sign-in',
   reply: done,
 });

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 /** One HTTP operation. The server validates and documents by it, and the client calls by it. */
 export interface Route {
-  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Each `:name` in it is a UUID. */
   path: string;
   summary: string;
@@ -12,6 +12,8 @@ export interface Route {
   body?: v.GenericSchema;
   /** In bytes, where the default of 1 MB is too little. */
   bodyLimit?: number;
+  /** The side that is a file's bytes, and not JSON. */
+  bytes?: 'body' | 'reply';
   reply: v.GenericSchema;
 }
 

@@ -9,6 +9,7 @@ import { EMAIL_KEYS, Input } from '@/features/forms/fields';
 import { PhoneInput } from '@/features/forms/phone-input';
 import { useEditor } from '@/features/forms/use-editor';
 import { EmailProof } from '@/features/sign-in/email-proof';
+import { push } from '@/platform/push';
 import { Card, Section } from '@/ui/card';
 import { LogOutIcon, MailIcon, MonitorSmartphoneIcon, TrashIcon } from '@/ui/icons';
 import { confirm, toast } from '@/ui/messages';
@@ -16,6 +17,7 @@ import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { FieldNote } from '@/ui/text-field';
 import { PairingSheet } from './pairing-sheet';
+import { SignedInDevices } from './signed-in-devices';
 
 export function AccountScreen(): ReactNode {
   const session = useSession();
@@ -43,6 +45,7 @@ export function AccountScreen(): ReactNode {
       <PhoneInput field={editor.field('phone')} />
       <Input label={t`Email`} field={editor.field('email')} {...EMAIL_KEYS} />
       <SigningIn />
+      <SignedInDevices />
       <Leaving />
     </EditorScreen>
   );
@@ -103,7 +106,7 @@ function Leaving(): ReactNode {
     )
       return;
     router.dismissTo('/');
-    await account.signOut();
+    await Promise.allSettled([account.signOut(), push.unsubscribe()]);
   }
 
   async function deleteAccount(): Promise<void> {

@@ -6,7 +6,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useMay, useRow, useTour, useTourRows } from '@/data/tour';
 import { useNow } from '@/data/use-now';
-import { ContactRow, organizerCard } from '@/features/contacts/contact-row';
 import { dateName, dateTitle, statusLook } from '@/features/dates/words';
 import { Missing } from '@/features/forms/editor-route';
 import { StayCard } from '@/features/lodging/stay-card';
@@ -22,6 +21,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Swipe } from '@/ui/swipe';
 import { useWide } from '@/ui/theme';
+import { DayExtras, InboxBell } from './day-extras';
 import { NextCallCard } from './next-call-card';
 import { Schedule } from './schedule';
 
@@ -82,7 +82,12 @@ export function Day({ showDate }: { showDate: TourRow<'showDate'> }): ReactNode 
                 label: tour.name,
                 note: synced,
                 onPress: () => router.dismissTo(to('dates')),
-                actions: edit,
+                actions: (
+                  <>
+                    {edit}
+                    <InboxBell />
+                  </>
+                ),
               }
         }
         actions={
@@ -140,15 +145,7 @@ export function Day({ showDate }: { showDate: TourRow<'showDate'> }): ReactNode 
             </Card>
           </Section>
         )}
-        {day.organizers.length > 0 && (
-          <Section title={t`Organizers`}>
-            <Card>
-              {day.organizers.map((contact) => (
-                <ContactRow key={contact.id} card={organizerCard(contact)} />
-              ))}
-            </Card>
-          </Section>
-        )}
+        <DayExtras day={day} now={now} />
       </Screen>
     </Swipe>
   );

@@ -59,6 +59,7 @@ export function AudienceChoice({
         value={everyone}
         onChange={(all) => all !== everyone && field.onChange(all ? EVERYONE : only())}
       />
+      <FieldNote error={field.error} />
       {!everyone && (
         <Column gap={8} style={{ marginTop: 4 }}>
           <ManyOf

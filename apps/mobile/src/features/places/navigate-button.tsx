@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { destinationOf } from '@tto/model/navigation';
 import type { Row } from '@tto/model/rows';
 import type { ReactNode } from 'react';
+import { preferences } from '@/data/preferences';
 import { openMaps } from '@/platform/navigate';
 import { Button, type ButtonProps } from '@/ui/button';
 import { NavigationIcon } from '@/ui/icons';
@@ -22,7 +23,7 @@ export function NavigateButton({
       spoken={t`Navigate to ${name}`}
       icon={NavigationIcon}
       onPress={async () =>
-        (await openMaps(destination)) ||
+        (await openMaps(destination, preferences.state.mapsApp)) ||
         toast(t`No maps app would open. Press and hold the address to copy it.`)
       }
     />

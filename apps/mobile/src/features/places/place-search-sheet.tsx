@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { serverInfo } from '@tto/model/api/account';
 import { fullAddress } from '@tto/model/navigation';
 import { readPastedPin } from '@tto/model/pasted-pin';
 import {
@@ -9,9 +8,8 @@ import {
   type PlaceResult,
 } from '@tto/model/place-search';
 import { useState, type ReactNode } from 'react';
-import { useSession } from '@/data/account';
 import { useRows } from '@/data/tour';
-import { useFetched } from '@/data/use-fetched';
+import { useServerInfo } from '@/data/use-server-info';
 import { joinParts } from '@/i18n/format';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -61,7 +59,6 @@ export function PlaceSearchSheet({
   onPick(result: PlaceResult): void;
   onClose(): void;
 }): ReactNode {
-  const { api } = useSession();
   const locate = useLocate();
   const [typed, setTyped] = useState('');
   const [askedOnline, setAskedOnline] = useState('');
@@ -70,7 +67,7 @@ export function PlaceSearchSheet({
   const isOnline = text !== '' && askedOnline === text;
   const bundled = usePlaceResults('places', pin ? '' : text);
   const online = usePlaceResults('online', isOnline ? text : '');
-  const mayGoOnline = useFetched('server', () => api.call(serverInfo)).value?.onlineSearch;
+  const mayGoOnline = useServerInfo()?.onlineSearch;
 
   // The tour's own places come from the cache, at once and with no signal.
   const own = ownPlaceResults(useRows('place'), text);

@@ -8,11 +8,20 @@ import { useTask } from '@/data/use-task';
 import { Button } from '@/ui/button';
 import { Waiting } from '@/ui/empty-state';
 import { FieldNote } from '@/ui/text-field';
+import { LinkedServer, OpenInApp } from './linked-server';
 import { SignInScreen } from './sign-in-screen';
 import { Welcome } from './welcome';
 
 /** A personal link. Its secret is in the fragment, which no server logs; only the tap spends it. */
 export function LinkScreen(): ReactNode {
+  return (
+    <LinkedServer>
+      <PersonalLink />
+    </LinkedServer>
+  );
+}
+
+function PersonalLink(): ReactNode {
   const { '#': secret = '' } = useLocalSearchParams<{ '#': string }>();
   const { session, serverUrl } = useAccount();
   const [signingIn, setSigningIn] = useState(false);
@@ -64,6 +73,7 @@ export function LinkScreen(): ReactNode {
           onPress={() => setSigningIn(true)}
         />
       )}
+      <OpenInApp />
     </Welcome>
   );
 }

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { serverInfo } from '@tto/model/api/account';
 import { requiredText } from '@tto/model/fields';
-import { serverOrigin } from '@tto/model/links';
+import { appLink, serverOrigin } from '@tto/model/links';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { account } from '@/data/account';
 import { Prompt } from '@/features/forms/prompt';
@@ -13,6 +14,8 @@ export function ServerAddress({ onDone }: { onDone(): void }): ReactNode {
     await account.api(null, null, url).call(serverInfo);
     account.setServer(url);
     onDone();
+    const pasted = appLink(typed);
+    if (pasted) router.replace(pasted.replace('tto:/', ''));
   }
   return (
     <Prompt

@@ -5,6 +5,7 @@ import { device } from '@/platform/device';
 import { Button } from '@/ui/button';
 import { MonitorSmartphoneIcon } from '@/ui/icons';
 import { EmailProof } from './email-proof';
+import { OpenInApp } from './linked-server';
 import { PairingCode } from './pairing-code';
 import { ServerAddress } from './server-address';
 import { Welcome } from './welcome';
@@ -57,6 +58,7 @@ export function SignInScreen(): ReactNode {
       {device.tokenStore && (
         <Button label={t`Server: ${host}`} variant="plain" onPress={() => setWay('server')} />
       )}
+      <OpenInApp />
     </Welcome>
   );
 }

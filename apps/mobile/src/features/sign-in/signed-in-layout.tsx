@@ -12,16 +12,23 @@ import {
   useUser,
 } from '@/data/account';
 import { Prompt } from '@/features/forms/prompt';
+import { usePushUpkeep } from '@/features/notifications/push-state';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { WifiOffIcon } from '@/ui/icons';
+import { LinkedServer } from './linked-server';
 import { SignInScreen } from './sign-in-screen';
 import { Welcome } from './welcome';
 
 /** Signing in takes the page's place and keeps its address, so a link still leads where it should. */
 export function SignedInLayout(): ReactNode {
   const { session } = useAccount();
-  if (!session) return <SignInScreen />;
+  if (!session)
+    return (
+      <LinkedServer>
+        <SignInScreen />
+      </LinkedServer>
+    );
   return (
     <SessionContext key={session.state.user.id} value={session}>
       <SyncBanner />
@@ -32,6 +39,7 @@ export function SignedInLayout(): ReactNode {
 
 function NamedPages(): ReactNode {
   const session = useSession();
+  usePushUpkeep();
   if (useUser().displayName) return <Stack screenOptions={{ headerShown: false }} />;
   return (
     <Welcome

@@ -5,35 +5,28 @@ import { useState, type ReactNode } from 'react';
 import { useObserved, useReach, useSession } from '@/data/account';
 import { useTour } from '@/data/tour';
 import { useFetched } from '@/data/use-fetched';
-import { useCommand } from '@/data/use-task';
 import { Button, IconButton } from '@/ui/button';
 import { Card, Padded } from '@/ui/card';
 import { copy } from '@/ui/copyable-text';
 import { CopyIcon, QrCodeIcon, RefreshCwIcon } from '@/ui/icons';
 import { Column, Line } from '@/ui/layout';
-import { confirm } from '@/ui/messages';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { LoopbackBanner, SharedLink } from './shared-link';
+import { useNewInviteCode } from './use-new-invite-code';
 import { usePublicUrl } from './use-public-url';
 
 export function InviteCard(): ReactNode {
   const { api } = useSession();
   const { live } = useTour();
-  const run = useCommand();
+  const replace = useNewInviteCode();
   const { url, loopbackOnly } = usePublicUrl();
   const [showing, setShowing] = useState(false);
   // The code is no row, and any command may have replaced it.
   const moment = `${useObserved(live, (state) => state.checkpoint)} ${useReach() === 'online'}`;
   const invite = useFetched(moment, () => api.call(getInviteCode, { params: { id: live.id } }));
   const code = invite.value?.code;
-
-  async function replace(): Promise<void> {
-    const message = t`The old code, link and QR code stop working. Everyone who has joined stays.`;
-    if (await confirm({ title: t`Make a new code?`, message, confirmLabel: t`New code` }))
-      await run('tour.newInviteCode', {});
-  }
 
   return (
     <>

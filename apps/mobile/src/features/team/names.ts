@@ -17,8 +17,12 @@ export function peopleText(rows: TourRows, ids: string[]): string {
   return ids.flatMap((id) => rows.get('membership', id)?.name ?? []).join(', ');
 }
 
-export function audienceText(rows: TourRows, { everyone, people, groups }: Audience): string {
+export function audienceText(
+  rows: TourRows,
+  { everyone, people, groups }: Audience,
+  nobody = t`Nobody`,
+): string {
   if (everyone) return t`Everyone`;
   const names = [...groups.map((id) => rows.get('group', id)?.name), peopleText(rows, people)];
-  return names.filter(Boolean).join(', ') || t`Nobody`;
+  return names.filter(Boolean).join(', ') || nobody;
 }

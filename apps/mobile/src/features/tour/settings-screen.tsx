@@ -7,12 +7,14 @@ import { useState, type ReactNode } from 'react';
 import { useSession, useUser } from '@/data/account';
 import { useMay, useTour, useTourRows } from '@/data/tour';
 import { useCommand, useTask } from '@/data/use-task';
+import { DeviceSettings } from '@/features/account/device-settings';
 import { PromptSheet } from '@/features/forms/prompt';
+import { useNewInviteCode } from '@/features/team/use-new-invite-code';
 import { joinParts } from '@/i18n/format';
 import { problemText } from '@/i18n/problem-text';
 import { Card, Padded, Section } from '@/ui/card';
 import { Switch } from '@/ui/choices';
-import { LogOutIcon, PencilIcon, TrashIcon, UserRoundIcon } from '@/ui/icons';
+import { LogOutIcon, PencilIcon, RefreshCwIcon, TrashIcon, UserRoundIcon } from '@/ui/icons';
 import { confirm } from '@/ui/messages';
 import { Row } from '@/ui/row';
 import { FieldNote } from '@/ui/text-field';
@@ -39,6 +41,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Card>
       </Section>
+      <DeviceSettings />
       {useMay('tour.save') && <TourSettings />}
       <Leave />
       {labelling && (
@@ -60,6 +63,7 @@ export function SettingsScreen(): ReactNode {
 function TourSettings(): ReactNode {
   const { live, tour } = useTour();
   const run = useCommand();
+  const replaceCode = useNewInviteCode();
   const [renaming, setRenaming] = useState(false);
   return (
     <Section title={t`The tour`}>
@@ -70,6 +74,7 @@ function TourSettings(): ReactNode {
           subtitle={tour.name}
           onPress={() => setRenaming(true)}
         />
+        <Row icon={RefreshCwIcon} title={t`New invite code`} onPress={replaceCode} />
         <Padded>
           <Switch
             label={t`Share the rooming list`}

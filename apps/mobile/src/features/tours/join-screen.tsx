@@ -5,9 +5,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/data/account';
 import { CODE_KEYS, Prompt } from '@/features/forms/prompt';
+import { LinkedServer } from '@/features/sign-in/linked-server';
 import { goBack, Screen } from '@/ui/screen';
 
 export function JoinScreen(): ReactNode {
+  return (
+    <LinkedServer>
+      <JoinForm />
+    </LinkedServer>
+  );
+}
+
+function JoinForm(): ReactNode {
   const session = useSession();
   const params = useLocalSearchParams<{ code?: string }>();
 

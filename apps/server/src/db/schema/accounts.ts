@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 const zoned = { withTimezone: true } as const;
 
@@ -30,7 +30,8 @@ export const sessions = pgTable(
 /** A push token hangs on a sign-in, so it goes with that and passes to the phone's next user. */
 export const devices = pgTable('devices', {
   token: text().primaryKey(),
-  platform: text().notNull(),
+  /** A browser's, for Web Push. Null for a phone. */
+  keys: jsonb().$type<{ p256dh: string; auth: string }>(),
   sessionId: uuid()
     .notNull()
     .unique()

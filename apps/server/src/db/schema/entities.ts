@@ -106,6 +106,7 @@ export const documents = tourTable('document', 'documents', {
   showDateId: uuid(),
   visibleTo: jsonb().notNull(),
   fileKey: text().notNull(),
+  fileName: text().notNull(),
   mimeType: text().notNull(),
   sizeBytes: integer().notNull(),
   uploadedBy: uuid(),
@@ -130,6 +131,7 @@ export const notices = tourTable('notice', 'notices', {
   body: text().notNull(),
   fromId: uuid(),
   showDateId: uuid(),
+  requestId: uuid(),
   recipients: uuid().array().notNull(),
   sentAt: timestamp(zoned).notNull(),
 });

@@ -1,26 +1,28 @@
 import { membershipOf } from '@tto/model/access';
 import {
   deleteAccount,
+  endSignIn,
   getAccount,
-  registerDevice,
+  listSignIns,
   saveProfile,
   setSignInAddress,
   type User,
 } from '@tto/model/api/account';
 import type { Parsed } from '@tto/model/api/route';
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { devices, users } from '../../db/schema/accounts';
+import { sessions, users } from '../../db/schema/accounts';
 import type { Api } from '../../http/api';
 import { clearSessionCookie, cookieToken, setSessionCookie } from '../../http/caller';
 import { refuse } from '../../refusal';
 import { proveAddress } from '../auth/email-code';
+import { endSession } from '../auth/sessions';
 import { eraseAccount } from './erase';
 import { findUser, lockUser, tourIdsOf } from './users';
 
 export function accountRoutes(api: Api): void {
   const { context } = api;
-  const { sql, transaction } = context.database;
+  const { sql } = context.database;
 
   api.handle(getAccount, async ({ caller, request, reply }) => {
     // The app asks at each start, which renews the cookie along with its sign-in.
@@ -45,17 +47,26 @@ export function accountRoutes(api: Api): void {
     return {};
   });
 
-  api.handle(registerDevice, ({ caller: { sessionId }, body }) =>
-    transaction(async (tx) => {
-      const replaced = or(eq(devices.sessionId, sessionId), eq(devices.token, body.token));
-      await tx.sql.delete(devices).where(replaced);
-      await tx.sql
-        .insert(devices)
-        .values({ ...body, sessionId })
-        .onConflictDoNothing();
-      return {};
-    }),
-  );
+  api.handle(listSignIns, async ({ caller }) => {
+    const own = await sql
+      .select()
+      .from(sessions)
+      .where(eq(sessions.userId, caller.userId))
+      .orderBy(desc(sessions.createdAt));
+    return own.map(({ id, device, createdAt }) => ({
+      id,
+      device,
+      createdAt: createdAt.toISOString(),
+      current: id === caller.sessionId,
+    }));
+  });
+
+  api.handle(endSignIn, async ({ caller, params }) => {
+    const own = and(eq(sessions.id, params.id), eq(sessions.userId, caller.userId));
+    if (!(await sql.$count(sessions, own))) refuse('notFound');
+    await endSession(context, params.id);
+    return {};
+  });
 }
 
 function changeProfile(

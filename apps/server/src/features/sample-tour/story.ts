@@ -172,3 +172,27 @@ export const stops: Stop[] = [
 export function fictionalPhone(n: number): string {
   return `+3363998${String(100 + n).padStart(4, '0')}`;
 }
+
+export const papers = [
+  {
+    title: 'Technical sheet',
+    category: 'technical' as const,
+    pages: [
+      [
+        'Technical sheet (sample)',
+        'Stage: 8 m by 6 m at least',
+        'Power: 63 A, three phases',
+        'Four monitor mixes',
+        'Drum riser: 2 m by 2 m',
+      ],
+      ['Input list (sample)', '1  Kick', '2  Snare', '3  Overhead', '4  Guitar', '5  Lead vocal'],
+    ],
+  },
+  {
+    title: 'Train to Lyon',
+    category: 'travel' as const,
+    pages: [
+      ['Sample ticket', 'Paris 09:04, Lyon 11:00', 'Coach 7, seat 42', 'Not valid for travel'],
+    ],
+  },
+];

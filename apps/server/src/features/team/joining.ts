@@ -9,7 +9,7 @@ import { enqueue } from '../../jobs/queue';
 import { refuse } from '../../refusal';
 import type { Draft } from '../../sync/draft';
 import { lockUser } from '../account/users';
-import { addNotice } from '../notices';
+import { sendNotice } from '../notices';
 import { inviteCodeOf, tourWithCode } from './invite-code';
 
 export function newMember(draft: Draft, user: User, role: Role): Fields<'membership'> {
@@ -33,7 +33,7 @@ export async function tellAdminsOfJoin(
   newcomer: Row<'membership'>,
 ): Promise<void> {
   const admins = joinedAdmins(draft).filter(({ id }) => id !== newcomer.id);
-  addNotice(draft, admins, { type: 'joined', fromId: newcomer.id });
+  await sendNotice({ draft, tx }, admins, { type: 'joined', fromId: newcomer.id });
   if (!mailer) return;
   for (const adminUserId of admins.flatMap(({ userId }) => userId ?? [])) {
     await enqueue(tx, 'mailJoin', {
