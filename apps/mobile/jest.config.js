@@ -9,7 +9,7 @@ const project = (platform) => ({
   },
   // These ship as ES modules or as Flow.
   transformIgnorePatterns: [
-    'node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|standard-navigation|lucide|@shopify|@formatjs|@lingui|rxdb|mingo|ofetch|uqr|d3-|internmap|supercluster|kdbush))',
+    'node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|standard-navigation|lucide|@shopify|@formatjs|@lingui|@scure|rxdb|mingo|ofetch|uqr|d3-|internmap))',
   ],
 });
 

@@ -4,6 +4,9 @@ import { getItemAsync } from 'expo-secure-store';
 import { sendSMSAsync } from 'expo-sms';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Linking, Platform } from 'react-native';
+import { appLink, personalLink } from '@tto/model/links';
+import { router } from 'expo-router';
+import { account } from '@/data/account';
 import { admin, invited, onTour, openApp, press } from './phone';
 
 const cached = async () =>
@@ -30,6 +33,16 @@ test('a phone is told its server, joins by link, and keeps the token in the keyc
   expect(token.split('.')).toHaveLength(3);
   await waitFor(async () => expect(await cached()).toContain('La Soierie'));
   expect(await cached()).not.toContain(token);
+});
+
+test('a link that names its server needs no typing, and one for another server is not followed', async () => {
+  const { secret, serverUrl } = await invited();
+  account.setServer('');
+  openApp(appLink(personalLink(serverUrl, secret)).replace('tto:/', ''));
+  await press('Join as Maya Example');
+  await screen.findByText('Room 215');
+  router.navigate('/join?server=https%3A%2F%2Fother.example&code=ABCDEF');
+  await screen.findByText('This link is for another server');
 });
 
 test('a long press copies, and Navigate hands the venue to the system’s maps, as it changes live', async () => {

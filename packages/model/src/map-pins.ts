@@ -1,4 +1,5 @@
 /** What a map of the tour shows. */
+import { addDays } from './calendar';
 import type { Point } from './geo';
 import type { Row } from './rows';
 import { inDateOrder } from './tour-days';
@@ -38,18 +39,18 @@ export function visitsOf(rows: TourRows, today: string): Visit[] {
     to: showDate.date,
     showDate,
   }));
-  const stays = rows
-    .all('lodging')
-    .map(({ placeId, checkInDate: from, checkOutDate: to }): Visit => {
-      const covered = dates.filter(({ date }) => from <= date && date <= to);
-      return {
-        kind: 'lodging',
-        placeId,
-        from,
-        to,
-        showDate: covered.find(({ date }) => date === today) ?? covered[0],
-      };
-    });
+  const stays = rows.all('lodging').map(({ placeId, checkInDate: from, checkOutDate }): Visit => {
+    // Its last night, since a hotel that was left this morning is not where the tour is today.
+    const to = from < checkOutDate ? addDays(checkOutDate, -1) : from;
+    const covered = dates.filter(({ date }) => from <= date && date <= to);
+    return {
+      kind: 'lodging',
+      placeId,
+      from,
+      to,
+      showDate: covered.find(({ date }) => date === today) ?? covered[0],
+    };
+  });
   return [...shows, ...stays].sort((a, b) => a.from.localeCompare(b.from));
 }
 

@@ -28,12 +28,12 @@ import { Text } from '@/ui/text';
 import { FieldNote } from '@/ui/text-field';
 import { categoryName, sizeText } from './words';
 
-type Input = CommandInputs['document.save'];
+type Values = CommandInputs['document.save'];
 
 /** Sends a file once: after a failed save, only the command is tried again. */
 function useUpload(docId: string): {
   share: number | undefined;
-  send(file: PickedFile): Promise<Input['upload']>;
+  send(file: PickedFile): Promise<Values['upload']>;
 } {
   const { api } = useSession();
   const { id: tourId } = useTour().tour;
@@ -53,7 +53,7 @@ function useUpload(docId: string): {
     return api.read(uploadFile, answer).uploadId;
   }
 
-  async function send(file: PickedFile): Promise<Input['upload']> {
+  async function send(file: PickedFile): Promise<Values['upload']> {
     const uploadId = sent.current.get(file) ?? (await transfer(file));
     sent.current.set(file, uploadId);
     return { uploadId, fileName: file.name.slice(-255), mimeType: file.mimeType };
@@ -70,7 +70,7 @@ function DocumentForm({ id }: { id: string }): ReactNode {
   const { share, send } = useUpload(id);
   const [file, setFile] = useState<PickedFile>();
   const [refusal, setRefusal] = useState<string>();
-  const editor = useEditor<Input>({
+  const editor = useEditor<Values>({
     schema: commands['document.save'].input,
     read: () =>
       live.rows.get('document', id) ?? {
@@ -99,7 +99,7 @@ function DocumentForm({ id }: { id: string }): ReactNode {
       field('title').onChange(name.replace(/\.\w+$/, '').slice(0, 160));
   }
 
-  function setCategory(category: Input['category']): void {
+  function setCategory(category: Values['category']): void {
     field('category').onChange(category);
     // A ticket is personal, so it starts out for nobody and not for everyone.
     if (category === 'travel' && !saved && values.visibleTo.everyone)

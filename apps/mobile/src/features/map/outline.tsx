@@ -35,7 +35,7 @@ function allCountries(): Country[] {
 }
 
 export function Outline({ camera, size }: { camera: Camera; size: Size }): ReactNode {
-  const { raised, outline } = useColors();
+  const { line, outline } = useColors();
   const scale = worldWidth(camera.zoom) / UNITS;
   const [width, height] = [size.width / scale, size.height / scale];
   const [left, top] = [camera.x * UNITS - width / 2, camera.y * UNITS - height / 2];
@@ -48,7 +48,8 @@ export function Outline({ camera, size }: { camera: Camera; size: Size }): React
       <G
         key={first + n}
         transform={`scale(${scale}) translate(${-x} ${-top})`}
-        fill={raised}
+        fill={line}
+        fillOpacity={0.8}
         stroke={outline}
         strokeOpacity={0.45}
         strokeWidth={0.7 / scale}
