@@ -8,6 +8,9 @@ import { device } from '@/platform/device';
 
 export const account = new Account({ ...device, now: () => Date.now() }, device.defaultServer);
 
+// At once, so that the cache opens while the first page is still loading.
+void account.start();
+
 export const { newId } = device;
 
 /** `pick` must return part of the state, and nothing newly made. */

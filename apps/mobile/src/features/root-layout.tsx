@@ -11,9 +11,6 @@ import { onWake } from '@/platform/wake';
 import { Overlays } from '@/ui/sheet';
 import { ColorsContext, palettes } from '@/ui/theme';
 
-// Before React has drawn anything, so that the cache opens while the first page loads.
-void account.start();
-
 export function RootLayout(): ReactNode {
   const { starting } = useAccount();
   const [system, theme] = [useColorScheme(), usePreference('theme')];

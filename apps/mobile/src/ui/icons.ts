@@ -29,7 +29,6 @@ export { default as MonitorSmartphoneIcon } from 'lucide-react-native/icons/moni
 export { default as NavigationIcon } from 'lucide-react-native/icons/navigation';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PhoneIcon } from 'lucide-react-native/icons/phone';
-export { default as PlaneIcon } from 'lucide-react-native/icons/plane';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as QrCodeIcon } from 'lucide-react-native/icons/qr-code';
 export { default as SearchIcon } from 'lucide-react-native/icons/search';
@@ -50,7 +49,6 @@ export { default as XIcon } from 'lucide-react-native/icons/x';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';
 export { default as CheckCheckIcon } from 'lucide-react-native/icons/check-check';
-export { default as CloudCheckIcon } from 'lucide-react-native/icons/cloud-check';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';
 export { default as LayersIcon } from 'lucide-react-native/icons/layers';
 export { default as MaximizeIcon } from 'lucide-react-native/icons/maximize';

@@ -3,12 +3,14 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useObserved, useReach, useSession } from '@/data/account';
 import { useNow } from '@/data/use-now';
+import { ToToday } from '@/features/tour/tour-home';
 import { Waiting } from '@/ui/empty-state';
 
 /** During a tour the app opens on it, with no tap. */
 export function Launch(): ReactNode {
   const today = dateAtUtc(useNow());
-  const tours = useObserved(useSession(), (state) => state.tours);
+  const session = useSession();
+  const tours = useObserved(session, (state) => state.tours);
   // Just after signing in, the list is still on its way.
   if (useReach() === 'online' && !tours) return <Waiting />;
   // A day's slack at each end, since only the tour itself knows its zones.
@@ -19,5 +21,9 @@ export function Launch(): ReactNode {
   const [tour, another] = underWay.some(({ sample }) => !sample)
     ? underWay.filter(({ sample }) => !sample)
     : underWay;
-  return <Redirect href={tour && !another ? `/t/${tour.id}` : '/my-tours'} />;
+  return tour && !another ? (
+    <ToToday live={session.tour(tour.id)} />
+  ) : (
+    <Redirect href="/my-tours" />
+  );
 }
