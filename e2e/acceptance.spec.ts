@@ -312,4 +312,6 @@ test('12. a notice to all is pushed to each member, and is unread in their inbox
   expect(await deliverAndTap(ana.page, pushServices.pushesTo(browser.endpoint)[0])).toEqual(pushed);
   await expect(text(ana.page, 'The door code is 4711.')).toBeVisible();
   await expect(text(page, 'Read by 1 of 2')).toBeVisible();
+  await link(ben.page, 'Bus leaves at nine').click();
+  await expect(text(page, 'Read by 2 of 2')).toBeVisible();
 });

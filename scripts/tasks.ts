@@ -7,8 +7,19 @@ import { ensureChromium, ensureSqlite } from './test-tools';
 
 const TSX = 'node_modules/tsx/dist/cli.mjs';
 
+/** npm passes a SIGTERM only to the shell that it started us with, which dies without telling us. */
+function stopWithParent(): void {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 300).unref();
+}
+
 /** In this process, so that there is no one between a signal and the server. */
 async function tto(args: string[]): Promise<void> {
+  stopWithParent();
   await build();
   process.argv = [process.execPath, 'tto', ...args];
   await import(pathToFileURL(resolve(SERVER_BUNDLE)).href);
@@ -49,6 +60,7 @@ const tasks: Record<string, (args: string[]) => unknown> = {
   },
 
   async dev() {
+    stopWithParent();
     await build(['gazetteer', 'staticFiles']);
     await (await import('./dev')).dev();
   },

@@ -66,7 +66,7 @@ test('a notice reaches its recipients’ phones and browsers alone, without its 
 
   const [text, url] = [
     { title: 'Autumn Run', body: 'Bus at nine' },
-    `/t/${tourId}/notice/${sent.id}`,
+    `/t/${tourId}/notice/${sent.id}?read=${sent.id}`,
   ];
   const pushes = devices.map(services.pushesTo);
   expect(pushes).toMatchObject([
@@ -91,7 +91,10 @@ test('a cancellation leads to its day, and one who turned pushes off still has i
   await admin.run(tourId, 'date.save', { date: { ...date, version, status: 'cancelled' } });
   await drain();
   expect(services.pushesTo(anas)).toMatchObject([
-    { body: 'Fri 12 Mar Lyon is cancelled', data: { url: `/t/${tourId}/dates/${date.id}` } },
+    {
+      body: 'Fri 12 Mar Lyon is cancelled',
+      data: { url: expect.stringContaining(`/t/${tourId}/dates/${date.id}?read=`) },
+    },
   ]);
   expect([services.pushesTo(bens), (await ben.rows(tourId)).all('notice').length]).toEqual([[], 1]);
 });

@@ -90,6 +90,19 @@ describe('a personal link', () => {
     expect(await outcome(tap(secret))).toBe('linkNotFound');
   });
 
+  test('can be tapped again for a while by the device whose answer was lost, and by no other', async () => {
+    const { secret } = await tourWithDriver();
+    const send = (idempotencyKey) =>
+      server.api().call(signIn, { body: { provider: 'link', secret }, idempotencyKey });
+    const { user } = await send('mine');
+    expect([(await send('mine')).user, await outcome(send('theirs'))]).toEqual([
+      user,
+      'linkNotFound',
+    ]);
+    server.now += DAY_MS;
+    expect(await outcome(send('mine'))).toBe('linkNotFound');
+  });
+
   test('is spent by one of two taps at once', async () => {
     const { secret } = await tourWithDriver();
     expect((await Promise.all([outcome(tap(secret)), outcome(tap(secret))])).toSorted()).toEqual([

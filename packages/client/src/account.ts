@@ -36,6 +36,8 @@ export interface AccountState {
 }
 
 export class Account extends Observable<AccountState> {
+  /** Lets a personal link be tapped again after its answer was lost. */
+  private signInKey: string | undefined;
   private saving: Promise<unknown> = Promise.resolve();
   private leaving: Promise<void> = Promise.resolve();
 
@@ -82,7 +84,10 @@ export class Account extends Observable<AccountState> {
   async signIn(proof: Unparsed<typeof signIn.body>): Promise<string | undefined> {
     await this.leaving;
     await this.settleSignOut();
-    const reply = await this.api().call(signIn, { body: { ...proof, device: this.device.name } });
+    const body = { ...proof, device: this.device.name };
+    const idempotencyKey = (this.signInKey ??= this.device.newId());
+    const reply = await this.api().call(signIn, { body, idempotencyKey });
+    this.signInKey = undefined;
     await this.device.tokenStore?.write(reply.token ?? null);
     await this.wipe('others than', reply.user.id);
     await this.enter(reply.user, null, reply.token ?? null);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useMay, useTour } from '@/data/tour';
 import { ContactRow, organizerCard } from '@/features/contacts/contact-row';
 import { DocumentRow } from '@/features/documents/document-row';
-import { useUnread } from '@/features/notifications/use-unread';
+import { useUnread } from '@/features/notifications/unread';
 import { IconButton } from '@/ui/button';
 import { Card, Section } from '@/ui/card';
 import { BellIcon, PlusIcon, TicketIcon } from '@/ui/icons';

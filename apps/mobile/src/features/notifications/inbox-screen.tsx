@@ -3,7 +3,6 @@ import { pageOfNotice } from '@tto/model/notices';
 import type { Row as TourRow } from '@tto/model/rows';
 import { compareText } from '@tto/model/tour-days';
 import { groupBy } from '@tto/model/tour-rows';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useMay, useTour, useTourRows } from '@/data/tour';
 import { useNow } from '@/data/use-now';
@@ -16,7 +15,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { BellIcon, CheckCheckIcon, PencilIcon } from '@/ui/icons';
 import { Row } from '@/ui/row';
 import { PushBanner } from './push-banner';
-import { useUnread } from './use-unread';
+import { useUnread } from './unread';
 import { noticeLook } from './words';
 
 type Notice = TourRow<'notice'>;
@@ -70,10 +69,6 @@ export function InboxScreen(): ReactNode {
         )}
         highlighted={isUnread}
         trailing={isUnread ? <Badge label={t`Unread`} tone="accent" /> : undefined}
-        onPress={() => {
-          if (isUnread) void live.receipts.markRead([id]);
-          router.navigate(href);
-        }}
       />
     );
   }

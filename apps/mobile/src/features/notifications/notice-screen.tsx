@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Row as TourRow } from '@tto/model/rows';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useMay, useRow, useTour, useTourRows } from '@/data/tour';
 import { useNow } from '@/data/use-now';
 import { ContactRow, teamCard } from '@/features/contacts/contact-row';
@@ -14,11 +14,10 @@ import { CheckIcon } from '@/ui/icons';
 import { Progress } from '@/ui/progress';
 import { Row } from '@/ui/row';
 import { goBack, Screen } from '@/ui/screen';
-import { useUnread } from './use-unread';
 import { noticeLook } from './words';
 
 export function NoticeScreen(): ReactNode {
-  const { live, to } = useTour();
+  const { to } = useTour();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [notice, rows, now, seesReceipts] = [
     useRow('notice', id),
@@ -26,10 +25,6 @@ export function NoticeScreen(): ReactNode {
     useNow(),
     useMay('notice.send'),
   ];
-  const unread = useUnread().includes(id);
-  useEffect(() => {
-    if (unread) void live.receipts.markRead([id]);
-  }, [live, id, unread]);
 
   if (!notice) return <Missing />;
   const { title, detail } = noticeLook(rows, notice);

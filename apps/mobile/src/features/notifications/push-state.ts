@@ -57,7 +57,7 @@ export function usePushUpkeep(): void {
     void state.settle(session);
     const stops = [
       onWake(() => state.state.status === 'on' || state.settle(session)),
-      push.onOpen((url) => /^\/t\/[\w/-]+$/.test(url) && router.navigate(url)),
+      push.onOpen((url) => /^\/t\/[\w/?=-]+$/.test(url) && router.navigate(url)),
     ];
     return () => stops.forEach((stop) => stop());
   }, [session]);

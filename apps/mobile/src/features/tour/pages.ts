@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useMay, useRows } from '@/data/tour';
-import { useUnread } from '@/features/notifications/use-unread';
+import { useUnread } from '@/features/notifications/unread';
 import { useNewcomers } from '@/features/team/use-newcomers';
 import {
   BellIcon,

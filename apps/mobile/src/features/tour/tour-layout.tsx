@@ -5,6 +5,7 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useObserved, useReach, useSession, useUser } from '@/data/account';
 import { TourContext } from '@/data/tour';
+import { ReadOnArrival } from '@/features/notifications/unread';
 import { Button } from '@/ui/button';
 import { EmptyState, Waiting } from '@/ui/empty-state';
 import { InfoIcon, WifiOffIcon } from '@/ui/icons';
@@ -29,6 +30,7 @@ export function TourLayout(): ReactNode {
   if (!open) return <Unopened live={live} />;
   return (
     <TourContext value={open}>
+      <ReadOnArrival />
       <Line grow gap={0} style={{ alignItems: 'stretch' }}>
         {wide && <TourRail />}
         <Column grow role="main">

@@ -12,7 +12,7 @@ import type { Context } from '../../context';
 import { headerOf, type Api } from '../../http/api';
 import { clearSessionCookie, setSessionCookie } from '../../http/caller';
 import { findUser, userWithAddress } from '../account/users';
-import { spendLink } from '../team/personal-links';
+import { signInByLink } from '../team/personal-links';
 import { proveAddress, sendCode } from './email-code';
 import { answerPairing, openPairing, spendPairing } from './pairing';
 import { endSession, startSession } from './sessions';
@@ -25,7 +25,7 @@ export function authRoutes(api: Api): void {
   }));
 
   api.handle(signIn, async ({ body, request, reply }) => {
-    const proven = await prove(context, body);
+    const proven = await prove(context, body, headerOf(request, 'idempotency-key'));
     const token = await startSession(context, proven.user.id, body.device ?? '');
     if (!headerOf(request, COOKIE_SESSION_HEADER)) return { token, ...proven };
     setSessionCookie(context, reply, token);
@@ -53,6 +53,7 @@ export function authRoutes(api: Api): void {
 async function prove(
   context: Context,
   proof: Parsed<typeof signIn.body>,
+  idempotencyKey: string | undefined,
 ): Promise<{ user: User; tourId?: string }> {
   const { sql } = context.database;
   switch (proof.provider) {
@@ -60,7 +61,7 @@ async function prove(
       await proveAddress(context, proof.email, proof.code);
       return { user: await userWithAddress(sql, proof.email) };
     case 'link':
-      return spendLink(context, proof.secret, null);
+      return signInByLink(context, proof.secret, idempotencyKey);
     case 'device':
       return { user: await findUser(sql, await spendPairing(context, proof.secret)) };
   }

@@ -4,18 +4,21 @@ import { joinedAdmins, membershipOf, viewerOf } from '@tto/model/access';
 import type { User } from '@tto/model/api/account';
 import { DAY_MS } from '@tto/model/calendar';
 import { attachedTo } from '@tto/model/team';
+import { MINUTE_MS } from '@tto/model/time';
 import { and, eq, gt, notInArray, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Sql, Transaction } from '../../db/database';
 import { users } from '../../db/schema/accounts';
+import { memberships } from '../../db/schema/entities';
 import { personalLinks } from '../../db/schema/tours';
 import { refuse } from '../../refusal';
 import { digest, randomSecret } from '../../secrets';
 import type { Draft } from '../../sync/draft';
-import { lockUser } from '../account/users';
+import { findUser, lockUser } from '../account/users';
 import { tellAdminsOfJoin } from './joining';
 
 const LINK_MS = 14 * DAY_MS;
+const RETRY_MS = 30 * MINUTE_MS;
 
 export function makeLink(
   context: Context,
@@ -71,14 +74,39 @@ export async function describeLink(
   return { tourName: tour.name, personName: person.name };
 }
 
-/** Attaches the link's membership to this user or, with none, to a new account. */
+/**
+ * Makes a new account for the link. Its id follows from the sender's Idempotency-Key, so that one
+ * whose answer was lost in a tunnel can ask again, and nobody else can.
+ */
+export async function signInByLink(
+  context: Context,
+  secret: string,
+  idempotencyKey: string = randomUUID(),
+): Promise<{ user: User; tourId: string }> {
+  const { database, keys, now } = context;
+  const hex = Buffer.from(keys.keyedHash(`link ${secret} ${idempotencyKey}`), 'base64url').toString(
+    'hex',
+  );
+  const newUserId = hex.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  const [made] = await database.sql
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, newUserId))
+    .orderBy(memberships.joinedAt);
+  if (made?.joinedAt && made.joinedAt.getTime() > now() - RETRY_MS) {
+    return { user: await findUser(database.sql, newUserId), tourId: made.tourId };
+  }
+  return spendLink(context, secret, { newUserId });
+}
+
+/** Attaches the link's membership to a user who is signed in, or to a new one. */
 export function spendLink(
   context: Context,
   secret: string,
-  userId: string | null,
+  owner: { userId: string } | { newUserId: string },
 ): Promise<{ user: User; tourId: string }> {
   return context.database.transaction(async (tx) => {
-    const known = userId ? await lockUser(tx, userId) : undefined;
+    const known = 'userId' in owner ? await lockUser(tx, owner.userId) : undefined;
     const { tourId } = await findLink(tx.sql, secret, context.now());
     const { draft, commit } = (await context.tours.lock(tx, tourId)) ?? refuse('linkNotFound');
     // Again under the lock, since a second tap or a demotion may have come first.
@@ -87,7 +115,8 @@ export function spendLink(
 
     const person = draft.existing('membership', { id: membershipId });
     const { name, phone, email } = person;
-    const user = known ?? { id: randomUUID(), signInEmail: null, displayName: name, phone, email };
+    const id = 'userId' in owner ? owner.userId : owner.newUserId;
+    const user = known ?? { id, signInEmail: null, displayName: name, phone, email };
     if (!known) await tx.sql.insert(users).values(user);
     const joinedAt = draft.stamp.updatedAt;
     const account = { ...user, userId: user.id, name: user.displayName, joinedAt };

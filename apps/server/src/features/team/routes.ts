@@ -36,7 +36,7 @@ export function teamRoutes(api: Api): void {
   api.handle(previewLink, ({ body }) => describeLink(context, body.secret));
 
   api.handle(claimLink, async ({ caller, body }) => {
-    const { tourId } = await spendLink(context, body.secret, caller.userId);
+    const { tourId } = await spendLink(context, body.secret, caller);
     return summaryOf(context, caller.userId, tourId);
   });
 }
