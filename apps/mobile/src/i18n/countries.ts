@@ -4,9 +4,7 @@ const names: Record<string, string | string[]> = english.countries;
 
 /** From a list, because Hermes has no Intl.DisplayNames. */
 export function countryName(code: string | null): string {
-  const [shortest = code ?? ''] = [names[code ?? ''] ?? []]
-    .flat()
-    .filter((name) => name.length > 3 && !name.includes('.'))
-    .sort((a, b) => a.length - b.length);
-  return shortest;
+  // The first name is the official one, which for some countries is too long for a row.
+  const all = [names[code ?? ''] ?? code ?? ''].flat();
+  return all.find((name) => name.length <= 20) ?? all[0] ?? '';
 }

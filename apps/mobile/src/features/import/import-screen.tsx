@@ -100,7 +100,9 @@ export function ImportScreen(): ReactNode {
                 label={
                   count > 0
                     ? plural(count, { one: 'Add # date', other: 'Add # dates' })
-                    : t`Nothing to add`
+                    : read.preview.questions.length > 0
+                      ? t`Add dates`
+                      : t`Nothing to add`
                 }
                 variant="primary"
                 busy={task.busy}

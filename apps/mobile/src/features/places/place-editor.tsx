@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { commands, type CommandInputs } from '@tto/model/commands';
-import type { PlaceEdit } from '@tto/model/edits';
 import type { ReactNode } from 'react';
 import { useRow, useTour } from '@/data/tour';
 import { editorRoute } from '@/features/forms/editor-route';
@@ -9,21 +8,8 @@ import { Input } from '@/features/forms/fields';
 import { PhoneInput } from '@/features/forms/phone-input';
 import { useDeletion } from '@/features/forms/use-deletion';
 import { useEditor } from '@/features/forms/use-editor';
+import { BLANK_PLACE } from './blank-place';
 import { PlaceInputs } from './place-inputs';
-
-const BLANK: Omit<PlaceEdit, 'id'> = {
-  version: null,
-  name: '',
-  address: '',
-  city: '',
-  country: null,
-  timeZone: null,
-  lat: null,
-  lng: null,
-  precision: null,
-  accessInfo: '',
-  phone: '',
-};
 
 function PlaceForm({ id }: { id: string }): ReactNode {
   const { live, to } = useTour();
@@ -31,7 +17,7 @@ function PlaceForm({ id }: { id: string }): ReactNode {
   const remove = useDeletion();
   const editor = useEditor<CommandInputs['place.save']>({
     schema: commands['place.save'].input,
-    read: () => ({ place: live.rows.get('place', id) ?? { ...BLANK, id } }),
+    read: () => ({ place: live.rows.get('place', id) ?? { ...BLANK_PLACE, id, version: null } }),
     save: (input) => live.run('place.save', input),
   });
   const { place } = editor.values;

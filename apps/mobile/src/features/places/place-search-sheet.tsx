@@ -19,19 +19,10 @@ import { Row } from '@/ui/row';
 import { SearchField } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
 import { FieldNote } from '@/ui/text-field';
+import { BLANK_PLACE } from './blank-place';
 import { regionText, useLocate, usePlaceResults } from './use-place-search';
 
-const UNPLACED = {
-  ...UNSAVED,
-  name: '',
-  city: '',
-  country: null,
-  timeZone: null,
-  lat: null,
-  lng: null,
-  precision: null,
-  source: 'online',
-} as const;
+const UNPLACED = { ...UNSAVED, ...BLANK_PLACE, source: 'online' } as const;
 
 function sourceName(source: PlaceResult['source']): string {
   return {

@@ -12,6 +12,7 @@ import { ManyOf } from '@/features/forms/people-choice';
 import { PhoneInput } from '@/features/forms/phone-input';
 import { countsOf } from '@/features/forms/use-deletion';
 import { useEditor } from '@/features/forms/use-editor';
+import { Section } from '@/ui/card';
 import { confirm } from '@/ui/messages';
 import { byName } from './names';
 import { PersonAccess } from './person-access';
@@ -79,7 +80,11 @@ function PersonForm({ id }: { id: string }): ReactNode {
       {!saved?.userId && (
         <Input label={t`Email`} {...EMAIL_KEYS} autoComplete="off" field={editor.field('email')} />
       )}
-      <ManyOf label={t`Groups`} options={groups} {...editor.field('groupIds')} />
+      {groups.length > 0 && (
+        <Section title={t`Groups`}>
+          <ManyOf label={t`Groups`} options={groups} {...editor.field('groupIds')} />
+        </Section>
+      )}
       {saved && <PersonAccess person={saved} />}
     </EditorScreen>
   );
