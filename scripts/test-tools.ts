@@ -45,7 +45,7 @@ export function ensureSqlite(): void {
   console.error('Building SQLite for the tests; this takes a few minutes, once…');
   run('npm run -s install', [], {
     cwd: 'node_modules/better-sqlite3',
-    env: { ...process.env, JOBS: 'max' },
+    env: { ...process.env, JOBS: 'max', CFLAGS: '-w', CXXFLAGS: '-w' },
     shell: true,
     stdio: ['ignore', 'ignore', 2],
   });

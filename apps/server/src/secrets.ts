@@ -15,3 +15,9 @@ export function randomSecret(): string {
 export function digest(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
+
+/** A valid UUID, of the custom version 8, that follows from a digest. */
+export function uuidOf(hash: string): string {
+  const hex = Buffer.from(hash, 'base64url').toString('hex');
+  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}

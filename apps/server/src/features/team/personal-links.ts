@@ -12,7 +12,7 @@ import { users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/entities';
 import { personalLinks } from '../../db/schema/tours';
 import { refuse } from '../../refusal';
-import { digest, randomSecret } from '../../secrets';
+import { digest, randomSecret, uuidOf } from '../../secrets';
 import type { Draft } from '../../sync/draft';
 import { findUser, lockUser } from '../account/users';
 import { tellAdminsOfJoin } from './joining';
@@ -84,10 +84,7 @@ export async function signInByLink(
   idempotencyKey: string = randomUUID(),
 ): Promise<{ user: User; tourId: string }> {
   const { database, keys, now } = context;
-  const hex = Buffer.from(keys.keyedHash(`link ${secret} ${idempotencyKey}`), 'base64url').toString(
-    'hex',
-  );
-  const newUserId = hex.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+  const newUserId = uuidOf(keys.keyedHash(`link ${secret} ${idempotencyKey}`));
   const [made] = await database.sql
     .select()
     .from(memberships)
