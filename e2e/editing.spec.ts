@@ -1,4 +1,4 @@
-import { aDate, anItem } from '../packages/model/test/edits';
+import { aDate, anItem, aPlace, aRoom, aStay } from '../packages/model/test/edits';
 import {
   button,
   chooseFile,
@@ -130,6 +130,50 @@ test('leaving a form asks first, and a deletion says what goes with it', async (
   await button(dialog(page), 'Delete').click();
   await expect(heading(page, 'Geneva')).toBeVisible();
   await expect(link(page, 'Lyon')).toHaveCount(0);
+});
+
+test('rooms, stays, items and venues can be changed and taken away again', async ({ user }) => {
+  const [admin, ana] = [await user('Max Manager'), await user('Ana Alto')];
+  const { page } = admin;
+  const { tourId, lyon, day } = await tourOf(admin, ana);
+  const place = aPlace({ name: 'Hôtel des Fuseaux' });
+  const rooms = [aRoom([(await ana.membership(tourId)).id]), aRoom([], { roomNumber: '300' })];
+  await admin.run(tourId, 'lodging.save', {
+    place,
+    lodging: aStay(place.id, { checkInDate: inDays(0), checkOutDate: inDays(1) }),
+    rooms,
+    removedRooms: [],
+  });
+  await admin.run(tourId, 'item.save', { item: anItem(lyon.id) });
+  for (const person of [admin, ana]) await person.page.goto(day);
+
+  await link(page, 'Hôtel des Fuseaux').click();
+  await expect(field(page, 'Room number')).toHaveCount(2);
+  const numbers = await field(page, 'Room number').evaluateAll((inputs) =>
+    inputs.map(({ value }) => value),
+  );
+  await button(page, 'Remove room').nth(numbers.indexOf('300')).click();
+  await field(page, 'Room number').fill('215');
+  await save(page);
+  await expect(text(ana.page, 'Room 215')).toBeVisible();
+  expect((await admin.rows(tourId)).all('roomAssignment')).toHaveLength(1);
+
+  for (const [name, action] of [
+    ['Hôtel des Fuseaux', 'Delete lodging'],
+    ['Soundcheck', 'Delete item'],
+  ]) {
+    await link(page, name).click();
+    await button(page, action).click();
+    await button(dialog(page), 'Delete').click();
+    await expect(text(ana.page, name)).toHaveCount(0);
+  }
+
+  await link(page, 'Edit date').click();
+  await choosePlace(page, 'Venue', 'A mistake', /^Use “/);
+  await button(page, 'Clear Venue').click();
+  await save(page);
+  await expect(text(ana.page, 'La Soierie')).toHaveCount(0);
+  expect((await admin.rows(tourId)).all('place')).toHaveLength(2);
 });
 
 test('a CSV is previewed, asks what it must, and is added once', async ({ user }) => {
