@@ -1,3 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+// Metro's cache is shared by the whole machine, and a DOM component is cached with its absolute
+// path. Without this, a second checkout would look for the first one's files.
+module.exports = { ...getDefaultConfig(__dirname), cacheVersion: __dirname };
